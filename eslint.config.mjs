@@ -1,0 +1,60 @@
+import javascript from '@eslint/js';
+import i18next from 'eslint-plugin-i18next';
+import jest from 'eslint-plugin-jest';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const TEXT_ATTRIBUTES = [
+  'accessibilityHint',
+  'accessibilityLabel',
+  'aria-label',
+  'placeholder',
+  '.*[lL]abel',
+  '.*[tT]itle',
+  'message',
+  'description',
+  'hint',
+];
+
+export default defineConfig(
+  globalIgnores(['android', 'ios', 'vendor', '**/build']),
+  javascript.configs.recommended,
+  {
+    files: ['**/*.js', '**/*.cjs'],
+    languageOptions: {
+      globals: { __dirname: 'readonly', module: 'readonly', process: 'readonly', require: 'readonly' },
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    extends: [typescript.configs.strict],
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['App.tsx', 'src/**/*.tsx'],
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        { mode: 'jsx-only', 'jsx-attributes': { include: TEXT_ATTRIBUTES }, callees: { exclude: ['.*'] } },
+      ],
+    },
+  },
+  {
+    files: ['__tests__/**'],
+    extends: [jest.configs['flat/recommended']],
+    rules: {
+      'jest/expect-expect': ['error', { assertFunctionNames: ['expect', 'expect*', 'assert*', 'fc.assert'] }],
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+);

@@ -1,0 +1,2 @@
+export type ChatCallables = Record<never, never>;
+export type ChatErrorReason = never;

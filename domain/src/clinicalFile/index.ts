@@ -1,0 +1,2 @@
+export type ClinicalFileCallables = Record<never, never>;
+export type ClinicalFileErrorReason = never;

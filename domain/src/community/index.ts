@@ -1,0 +1,2 @@
+export type CommunityCallables = Record<never, never>;
+export type CommunityErrorReason = never;

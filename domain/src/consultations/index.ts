@@ -1,0 +1,2 @@
+export type ConsultationsCallables = Record<never, never>;
+export type ConsultationsErrorReason = never;

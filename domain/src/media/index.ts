@@ -1,0 +1,2 @@
+export type MediaCallables = Record<never, never>;
+export type MediaErrorReason = never;

@@ -1,0 +1,2 @@
+export type PatientsCallables = Record<never, never>;
+export type PatientsErrorReason = never;

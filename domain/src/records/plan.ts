@@ -1,0 +1,14 @@
+import { object, type InferType } from 'yup';
+import { countOrZero, requiredDate, requiredText, textOrEmpty } from './recordFields';
+
+export const planSchema = object({
+  id: requiredText,
+  patientId: requiredText,
+  title: textOrEmpty,
+  goals: textOrEmpty,
+  content: textOrEmpty,
+  startDate: requiredDate,
+  state: requiredText.oneOf(['active', 'archived'] as const),
+  revision: countOrZero,
+});
+export type Plan = InferType<typeof planSchema>;

@@ -1,0 +1,14 @@
+import { object, type InferType } from 'yup';
+import { flagOrFalse, requiredText, textList, textOrEmpty } from './recordFields';
+
+export const practiceSchema = object({
+  id: requiredText,
+  name: textOrEmpty,
+  timezone: requiredText,
+  currency: requiredText,
+  calendarConnected: flagOrFalse,
+  paymentsConnected: flagOrFalse,
+  /** Derived: every currency that occurs in the practice's payments. */
+  paymentCurrencies: textList,
+});
+export type Practice = InferType<typeof practiceSchema>;

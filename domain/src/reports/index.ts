@@ -1,0 +1,2 @@
+export type ReportsCallables = Record<never, never>;
+export type ReportsErrorReason = never;

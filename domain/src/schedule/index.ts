@@ -1,0 +1,2 @@
+export type ScheduleCallables = Record<never, never>;
+export type ScheduleErrorReason = never;

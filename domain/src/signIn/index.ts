@@ -1,0 +1,2 @@
+export type SignInCallables = Record<never, never>;
+export type SignInErrorReason = never;

@@ -1,0 +1,4 @@
+import type { MediaErrorReason } from '@sorrel/domain';
+import { defineTranslations } from '../../defineTranslations';
+
+export const mediaErrors = defineTranslations<Record<MediaErrorReason, string>>({ en: {}, es: {}, pt: {} });

@@ -1,0 +1,5 @@
+import type { ServerContext } from '../core/context';
+
+export function createClinicalFileFunctions(_context: ServerContext) {
+  return {};
+}

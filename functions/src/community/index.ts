@@ -1,0 +1,5 @@
+import type { ServerContext } from '../core/context';
+
+export function createCommunityFunctions(_context: ServerContext) {
+  return {};
+}

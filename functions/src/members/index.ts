@@ -1,0 +1,5 @@
+import type { ServerContext } from '../core/context';
+
+export function createMembersFunctions(_context: ServerContext) {
+  return {};
+}

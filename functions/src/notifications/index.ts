@@ -1,0 +1,5 @@
+import type { ServerContext } from '../core/context';
+
+export function createNotificationsFunctions(_context: ServerContext) {
+  return {};
+}

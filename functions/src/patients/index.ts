@@ -1,0 +1,5 @@
+import type { ServerContext } from '../core/context';
+
+export function createPatientsFunctions(_context: ServerContext) {
+  return {};
+}

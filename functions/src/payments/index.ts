@@ -1,0 +1,5 @@
+import type { ServerContext } from '../core/context';
+
+export function createPaymentsFunctions(_context: ServerContext) {
+  return {};
+}

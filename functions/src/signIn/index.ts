@@ -1,0 +1,5 @@
+import type { ServerContext } from '../core/context';
+
+export function createSignInFunctions(_context: ServerContext) {
+  return {};
+}

@@ -1,0 +1,7 @@
+/** Persistent string storage. Only `EncryptedStorage` calls it, so that no value is written as plaintext. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}

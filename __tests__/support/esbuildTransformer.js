@@ -1,0 +1,17 @@
+const { pathToFileURL } = require('node:url');
+const { transformSync } = require('esbuild');
+
+module.exports = {
+  process(source, filePath) {
+    return transformSync(source, {
+      sourcefile: filePath,
+      loader: filePath.endsWith('.ts') ? 'ts' : 'js',
+      format: 'cjs',
+      target: 'node20',
+      // Jest's module registry handles `require` but not `import()`.
+      supported: { 'dynamic-import': false },
+      define: { 'import.meta.url': JSON.stringify(pathToFileURL(filePath)) },
+      sourcemap: true,
+    });
+  },
+};

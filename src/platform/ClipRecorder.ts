@@ -1,0 +1,31 @@
+export type RecordingStopReason = 'requested' | 'max_duration' | 'interrupted';
+
+/** A mono M4A file. */
+export interface RecordedClip {
+  /** The clip's name in `FileStorage`. */
+  name: string;
+  sizeBytes: number;
+  durationSeconds: number;
+  stopReason: RecordingStopReason;
+}
+
+export interface RecordingOptions {
+  /** The name that the finished clip gets in `FileStorage`. */
+  name: string;
+  maxDurationSeconds: number;
+  /** Android shows this on the lock screen during the recording, so it must hold no patient data. */
+  notification: { title: string; text: string };
+  /** Called once per recorded second, with a whole number. */
+  onProgress: (elapsedSeconds: number) => void;
+  /** Called with the finished clip, whatever stopped the recording. */
+  onFinish: (clip: RecordedClip) => void;
+  /** Called instead of `onFinish` if the clip could not be saved. */
+  onError: (error: unknown) => void;
+}
+
+export interface ClipRecorder {
+  /** Requires the `microphone` permission and stopped dictation. Rejects if the recording cannot start. */
+  start(options: RecordingOptions): Promise<void>;
+  /** Resolves after `onFinish` or `onError` has been called. Does nothing when no recording is active. */
+  stop(): Promise<void>;
+}

@@ -1,5 +1,5 @@
 import { object, type InferType } from 'yup';
-import { countOrZero, requiredDate, requiredText, textOrEmpty } from './recordFields';
+import { requiredDate, requiredText, textOrEmpty } from './recordFields';
 
 export const planSchema = object({
   id: requiredText,
@@ -9,6 +9,5 @@ export const planSchema = object({
   content: textOrEmpty,
   startDate: requiredDate,
   state: requiredText.oneOf(['active', 'archived'] as const),
-  revision: countOrZero,
 });
 export type Plan = InferType<typeof planSchema>;

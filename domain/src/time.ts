@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 
 /** Epoch milliseconds. */
 export type Instant = number;
@@ -48,25 +48,39 @@ export function listWeekDays(date: CalendarDate): CalendarDate[] {
   return Array.from({ length: 7 }, (_, dayIndex) => addCalendarDays(weekStart, dayIndex));
 }
 
+function getOffsetMs(instant: Instant, timeZone: string): number {
+  return tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
+}
+
+/** Returns the epoch milliseconds whose UTC fields equal the wall-clock fields of `instant` in `timeZone`. */
+function toWallClockMs(instant: Instant, timeZone: string): number {
+  return instant + getOffsetMs(instant, timeZone);
+}
+
 export function getCalendarDate(instant: Instant, timeZone: string): CalendarDate {
-  return new TZDate(instant, timeZone).toISOString().slice(0, 10);
+  return formatUtcDate(toWallClockMs(instant, timeZone));
 }
 
 export function getWallClockTime(instant: Instant, timeZone: string): WallClockTime {
-  return new TZDate(instant, timeZone).toISOString().slice(11, 16);
+  return new Date(toWallClockMs(instant, timeZone)).toISOString().slice(11, 16);
 }
 
-/** A `time` that a clock change skips resolves to the instant one offset change later. */
+/**
+ * A `time` that a clock change repeats resolves to its first occurrence; one that it skips resolves to the instant one
+ * offset change later. `TZDate` is not used because the occurrence that it selects depends on the system time zone.
+ */
 function resolveWallClock(date: CalendarDate, time: WallClockTime, timeZone: string): Instant {
-  const fields = new Date(`${date}T${time}:00Z`);
-  const [year, monthIndex, day] = [fields.getUTCFullYear(), fields.getUTCMonth(), fields.getUTCDate()];
-  return new TZDate(year, monthIndex, day, fields.getUTCHours(), fields.getUTCMinutes(), timeZone).getTime();
+  const wallClockMs = Date.parse(`${date}T${time}:00Z`);
+  const withPreviousOffset = wallClockMs - getOffsetMs(wallClockMs - DAY_MS, timeZone);
+  const withNextOffset = wallClockMs - getOffsetMs(wallClockMs + DAY_MS, timeZone);
+  const candidates = [withPreviousOffset, withNextOffset];
+  return candidates.find((instant) => toWallClockMs(instant, timeZone) === wallClockMs) ?? withPreviousOffset;
 }
 
 /** Returns the instant of `date` at `time` in `timeZone`, or null when a clock change skips that time. */
 export function toInstant(date: CalendarDate, time: WallClockTime, timeZone: string): Instant | null {
   const instant = resolveWallClock(date, time, timeZone);
-  return getWallClockTime(instant, timeZone) === time ? instant : null;
+  return getCalendarDate(instant, timeZone) === date && getWallClockTime(instant, timeZone) === time ? instant : null;
 }
 
 /** Returns the range from the start of `firstDate` to the end of `lastDate` in `timeZone`. */

@@ -1,5 +1,19 @@
+import { membershipSchema, parseRecord } from '@sorrel/domain';
+import { onDocumentWritten } from 'firebase-functions/firestore';
 import type { ServerContext } from '../core/context';
+import { syncMembershipDerivedFields } from './syncMembershipDerivedFields';
 
-export function createMembersFunctions(_context: ServerContext) {
-  return {};
+export function createMembersFunctions(context: ServerContext) {
+  return {
+    syncMembership: onDocumentWritten({ document: 'memberships/{membershipId}', retry: true }, ({ data, params }) => {
+      const previousMembership = data && parseRecord(membershipSchema, data.before);
+      return syncMembershipDerivedFields(context, params.membershipId, previousMembership?.userId);
+    }),
+
+    syncUserDisplayName: onDocumentWritten({ document: 'users/{userId}', retry: true }, async ({ data, params }) => {
+      if (data?.before.get('displayName') === data?.after.get('displayName')) return;
+      const memberships = await context.firestore.collection('memberships').where('userId', '==', params.userId).get();
+      await Promise.all(memberships.docs.map(({ id }) => syncMembershipDerivedFields(context, id)));
+    }),
+  };
 }

@@ -1,1 +1,3 @@
-export {};
+export * from './currency';
+export * from './paymentPeriods';
+export * from './paymentTotals';

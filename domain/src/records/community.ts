@@ -8,12 +8,14 @@ export const communityReplySchema = object({
   authorName: textOrEmpty,
   body: textOrEmpty,
   createdAt: requiredNumber,
+  /** Derived: true once any user has reported the post. */
+  reported: flagOrFalse,
 });
 export type CommunityReply = InferType<typeof communityReplySchema>;
 
 export const communityThreadSchema = communityReplySchema.omit(['threadId']).shape({
   title: textOrEmpty,
+  /** Derived from the thread's replies. */
   replyCount: countOrZero,
-  reported: flagOrFalse,
 });
 export type CommunityThread = InferType<typeof communityThreadSchema>;

@@ -1,5 +1,18 @@
+import { onDocumentCreated } from 'firebase-functions/firestore';
 import type { ServerContext } from '../core/context';
+import { notifyBooking } from './notifyBooking';
+import { notifyFormResponse } from './notifyFormResponse';
+import { NOTIFYING_TRIGGER_OPTIONS } from './notifyMembers';
 
-export function createNotificationsFunctions(_context: ServerContext) {
-  return {};
+export function createNotificationsFunctions(context: ServerContext) {
+  return {
+    notifyBooking: onDocumentCreated(
+      { ...NOTIFYING_TRIGGER_OPTIONS, document: 'appointments/{appointmentId}' },
+      ({ params }) => notifyBooking(context, params.appointmentId),
+    ),
+    notifyFormResponse: onDocumentCreated(
+      { ...NOTIFYING_TRIGGER_OPTIONS, document: 'formResponses/{responseId}' },
+      ({ params }) => notifyFormResponse(context, params.responseId),
+    ),
+  };
 }

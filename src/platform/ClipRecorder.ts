@@ -14,7 +14,7 @@ export interface RecordingOptions {
   name: string;
   maxDurationSeconds: number;
   /** Android shows this on the lock screen during the recording, so it must hold no patient data. */
-  notification: { title: string; text: string };
+  notification: { title: string; text: string; pauseLabel: string; resumeLabel: string };
   /** Called once per recorded second, with a whole number. */
   onProgress: (elapsedSeconds: number) => void;
   /** Called with the finished clip, whatever stopped the recording. */

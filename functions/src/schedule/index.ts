@@ -21,8 +21,10 @@ export function createScheduleFunctions(context: ServerContext) {
     rescheduleAppointment: defineCallable(context, rescheduleAppointmentSchema, rescheduleAppointment),
     cancelAppointment: defineCallable(context, cancelAppointmentSchema, cancelAppointment),
     markNoShow: defineCallable(context, appointmentRequestSchema, markNoShow),
-    syncAppointment: onDocumentWritten({ document: 'appointments/{appointmentId}', retry: true }, ({ params }) =>
-      syncAppointmentDerivedFields(context, params.appointmentId),
-    ),
+    syncAppointment: onDocumentWritten({ document: 'appointments/{appointmentId}', retry: true }, async (event) => {
+      const hasSamePatient = event.data?.before.get('patientId') === event.data?.after.get('patientId');
+      if (hasSamePatient && event.data?.after.get('patientName')) return;
+      await syncAppointmentDerivedFields(context, event.params.appointmentId);
+    }),
   };
 }

@@ -4,10 +4,10 @@ import { toMessage } from '../requestFields';
 import { parseDecimalInput } from './decimals';
 
 const MEASUREMENT_RULES = {
-  weightKg: { min: 2, max: 400, reason: 'weight_invalid' },
-  heightCm: { min: 40, max: 250, reason: 'height_invalid' },
-  waistCm: { min: 30, max: 250, reason: 'waist_invalid' },
-  bodyFatPct: { min: 2, max: 75, reason: 'body_fat_invalid' },
+  weightKg: { min: 2, max: 400, unitPattern: /kg|kilo/i, reason: 'weight_invalid' },
+  heightCm: { min: 40, max: 250, unitPattern: /cm/i, reason: 'height_invalid' },
+  waistCm: { min: 30, max: 250, unitPattern: /cm/i, reason: 'waist_invalid' },
+  bodyFatPct: { min: 2, max: 75, unitPattern: /%/, reason: 'body_fat_invalid' },
 } as const;
 
 export type MeasurementFieldErrorReason = (typeof MEASUREMENT_RULES)[MeasurementField]['reason'];
@@ -50,7 +50,8 @@ export const measurementValuesSchema = object(valueSchemas).test(
 
 function parseFieldInput(field: MeasurementField, text: string): number | null {
   const value = parseDecimalInput(text);
-  return valueSchemas[field].isValidSync(value) ? value : null;
+  const hasWrongUnit = /[a-z%]/i.test(text) && !MEASUREMENT_RULES[field].unitPattern.test(text);
+  return !hasWrongUnit && valueSchemas[field].isValidSync(value) ? value : null;
 }
 
 function isValidFieldInput(field: MeasurementField, text: string): boolean {

@@ -15,6 +15,9 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ς: 'σ',
 };
 
+/** Not every combining mark: the vowel signs of Indic scripts distinguish names. */
+const IGNORED_CHARACTER_PATTERN = /[\p{Diacritic}\p{Script=Inherited}\p{Cf}]/gu;
+
 export const APOSTROPHE_PATTERN = /['‘’ʼ`´]/g;
 
 /** Splits `text` into words with no case, diacritics or punctuation: `O’Neil-Ruíz` gives `oneil` and `ruiz`. */
@@ -23,7 +26,7 @@ export function listNormalizedWords(text: string): string[] {
     .replace(APOSTROPHE_PATTERN, '')
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\p{Diacritic}\p{Cf}]/gu, '');
+    .replace(IGNORED_CHARACTER_PATTERN, '');
   const normalizedText = Array.from(baseText, (letter) => LETTER_REPLACEMENTS[letter] ?? letter).join('');
   return normalizedText.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }

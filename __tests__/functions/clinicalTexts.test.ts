@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getHistorySection, getPlanRevision, medicalHistorySchema, parseRecord } from '@sorrel/domain';
 import { Timestamp } from 'firebase-admin/firestore';
-import { createDocument, firestore, readDocument } from '../support/admin';
+import { firestore, readDocument } from '../support/admin';
 import { createTestPractice } from '../support/createTestPractice';
 import { listAuditActions } from '../support/listAuditActions';
 

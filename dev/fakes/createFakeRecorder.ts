@@ -32,7 +32,7 @@ export function createFakeRecorder(files: FakeFiles): FakeRecorder {
 
   return {
     async start(options) {
-      if (recording) throw new Error('A recording is already active');
+      finishRecording('interrupted');
       recording = options;
       elapsedSeconds = 0;
     },

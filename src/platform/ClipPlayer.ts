@@ -1,7 +1,7 @@
 export interface ClipPlayer {
   /**
-   * Plays the M4A file `name` from `FileStorage`, stopping any other clip. Resolves when playback has started, and
-   * rejects if it cannot start. `onEnd` is called once when playback ends for any reason, including `stop`.
+   * Plays the M4A file `name` from `FileStorage`, after stopping any other clip or active recording. Rejects if
+   * playback cannot start. Otherwise `onEnd` is called once when it ends for any reason, including `stop`.
    */
   play(name: string, onEnd: () => void): Promise<void>;
   /** Does nothing when no clip is playing. */

@@ -24,7 +24,10 @@ export interface RecordingOptions {
 }
 
 export interface ClipRecorder {
-  /** Requires the `microphone` permission and stopped dictation. Rejects if the recording cannot start. */
+  /**
+   * Stops any playback and interrupts any active recording first. Requires the `microphone` permission and stopped
+   * dictation. Rejects if the recording cannot start.
+   */
   start(options: RecordingOptions): Promise<void>;
   /** Resolves after `onFinish` or `onError` has been called. Does nothing when no recording is active. */
   stop(): Promise<void>;

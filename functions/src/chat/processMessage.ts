@@ -75,7 +75,8 @@ export async function processMessage(context: ServerContext, conversationId: str
   if (!conversation || !message) return;
   const readerIds = await listReaderIds(messageDocument);
 
-  // Events precede the counters: a rising counter makes an open screen call `markConversationRead`, which must find them.
+  // Events are written first: an incremented counter makes an open screen call `markConversationRead`, which must
+  // find them.
   if (conversation.memberIds.includes(message.senderId)) {
     await notifyMembers(context, {
       sourcePath: messageDocument.ref.path,

@@ -51,7 +51,7 @@ service cloud.firestore {
     }
 
     function isText(value, minLength, maxLength) {
-      return value is string && value.size() >= minLength && value.size() <= maxLength;
+      return value is string && value.trim().size() >= minLength && value.size() <= maxLength;
     }
 
     function hasExactFields(fields) {

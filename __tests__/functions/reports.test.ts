@@ -1,0 +1,212 @@
+import { DAY_MS, LIMITS } from '@sorrel/domain';
+import { CONTENT_RIGHT } from '../../functions/src/reports/pdfTheme';
+import { createDocument, firestore } from '../support/admin';
+import { createApi } from '../support/createApi';
+import { createTestPractice } from '../support/createTestPractice';
+import { extractPdfPages } from '../support/extractPdfPages';
+
+// 00:30 on 2 March in the practice's time zone, Europe/Madrid.
+const NOW = Date.parse('2027-03-01T23:30Z');
+
+let practice;
+let patient;
+let api;
+
+beforeAll(async () => {
+  practice = await createTestPractice({ name: 'Clínica São João' });
+  patient = await practice.createPatient();
+  api = createApi(practice.owner.id, { clock: { getNow: () => NOW } });
+});
+
+function parsePdf(file) {
+  const pages = extractPdfPages(file);
+  return { fileName: file.fileName, pages, text: pages.map((page) => page.text).join('\n') };
+}
+
+function createPlan(fields) {
+  const defaults = { patientId: patient.id, title: 'Spring plan', startDate: '2027-03-01', state: 'active' };
+  return createDocument('plans', { ...defaults, ...fields });
+}
+
+async function renderPlan(fields, language = 'en') {
+  const plan = await createPlan(fields);
+  return parsePdf(await api.createPlanPdf({ planId: plan.id, language }));
+}
+
+async function renderProgress(measurements, language = 'en') {
+  const patientId = (await practice.createPatient()).id;
+  const batch = firestore.batch();
+  for (const { takenAt, ...values } of measurements) {
+    batch.create(firestore.collection('measurements').doc(), {
+      patientId,
+      takenAt: practice.toTimestamp(takenAt),
+      ...values,
+    });
+  }
+  await batch.commit();
+  return parsePdf(await api.createProgressPdf({ patientId, language }));
+}
+
+describe('createPlanPdf', () => {
+  test.each([
+    ['en', 'Treatment plan', ['Goals', 'Mar 1, 2027', 'Mar 2, 2027', 'Page 1 of 1']],
+    ['es', 'Plan de tratamiento', ['Objetivos', '1 mar 2027', '2 mar 2027', 'Página 1 de 1']],
+    ['pt', 'Plano de tratamento', ['Data de início', '1 de mar. de 2027', '2 de mar. de 2027', 'Página 1 de 1']],
+  ])(
+    'renders an A4 plan in %s, dated in the time zone of the practice',
+    async (language, typeLabel, localizedTexts) => {
+      const fields = { title: 'Alimentación mediterránea', goals: '¿Más energía? ¡Sí!', content: '½ maçã e pão às 8h' };
+
+      const { fileName, pages, text } = await renderPlan(fields, language);
+
+      expect(fileName).toBe(`${typeLabel} 2027-03-02 - Lucía Fernández.pdf`);
+      expect(pages.map((page) => page.size)).toEqual([[595.28, 841.89]]);
+      const expectedTexts = [
+        'Clínica São João',
+        'Lucía Fernández',
+        typeLabel,
+        ...Object.values(fields),
+        ...localizedTexts,
+      ];
+      for (const expectedText of expectedTexts) expect(text).toContain(expectedText);
+    },
+  );
+
+  test('paginates long content without loss, with the practice, patient and page number on each page', async () => {
+    const mealIds = Array.from({ length: 150 }, (_, index) => `Meal${index}`);
+    const content = mealIds.map((mealId) => `- ${'Oats, yogurt and a small orange. '.repeat(9)}${mealId}`).join('\n');
+
+    const { pages, text } = await renderPlan({ content });
+
+    expect(text.match(/Meal\d+/g)).toEqual(mealIds);
+    expect(pages.length).toBeGreaterThan(5);
+    for (const [pageIndex, page] of pages.entries()) {
+      expect(page.text).toContain('Clínica São João');
+      expect(page.text).toContain(`Lucía Fernández Page ${pageIndex + 1} of ${pages.length}`);
+    }
+  });
+
+  test('wraps unbroken words at the length limits within the margins', async () => {
+    const { pages, text } = await renderPlan({
+      title: 'W'.repeat(LIMITS.nameLength),
+      content: 'x'.repeat(LIMITS.clinicalTextLength),
+    });
+
+    expect(text.match(/W/g)).toHaveLength(LIMITS.nameLength);
+    expect(text.match(/x/g)).toHaveLength(LIMITS.clinicalTextLength);
+    expect(Math.max(...pages.map((page) => page.maxTextX))).toBeLessThanOrEqual(Math.ceil(CONTENT_RIGHT));
+  });
+
+  test('prints markup, template and PDF syntax as typed, and keeps it out of the file name', async () => {
+    const markup = '<b>{{count}} $t(x)';
+    const content = `${markup} ) Tj \\ %%EOF`;
+    const { id: patientId } = await practice.createPatient({ firstName: '../Ana\r\nO’Neil', lastName: markup });
+
+    const { fileName, text } = await renderPlan({ patientId, title: `Title ${markup}`, content });
+
+    expect(text).toContain(`Title ${markup}`);
+    expect(text).toContain(`O’Neil ${markup}`);
+    expect(text).toContain(content);
+    expect(fileName).toBe('Treatment plan 2027-03-02 - Ana ONeil b count t x.pdf');
+  });
+
+  test('limits the file name to 255 bytes', async () => {
+    const { id: patientId } = await practice.createPatient({ firstName: 'ế'.repeat(LIMITS.nameLength) });
+
+    const { fileName } = await renderPlan({ patientId });
+
+    expect(fileName).toMatch(/ế\.pdf$/);
+    expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);
+  });
+
+  test('substitutes or omits each character that has no glyph', async () => {
+    const expectedTextByInput = {
+      'Lunch\t200 g': 'Lunch 200 g',
+      '🥦 Broccoli 👩🏽‍🍳🇧🇷❤️': 'Broccoli',
+      '1️⃣ Salt ≤ 5 g, water ≥ 2 L': '1) Salt <= 5 g, water >= 2 L',
+      '✅ Oats ❌ Sugar ⚠️ Nuts': '(OK) Oats (X) Sugar (!) Nuts',
+      'Eggs 2🥚3 days': 'Eggs 2 3 days',
+      'Rice → quinoa': 'Rice -> quinoa',
+      '\uF0B7\tCafe\u0301\u0000': '• Café',
+      '𝐃𝐢𝐧𝐧𝐞𝐫 豆腐': 'Dinner ??',
+    };
+
+    const { text } = await renderPlan({ content: Object.keys(expectedTextByInput).join('\r\n') });
+
+    expect(text).toContain(Object.values(expectedTextByInput).join('\n'));
+  });
+
+  test('omits a blank section and adds no page for blank lines', async () => {
+    const { pages, text } = await renderPlan({ goals: ' \n', content: `Lunch${'\n'.repeat(200)}Dinner\n\n` });
+
+    expect(text).not.toContain('Goals');
+    expect(pages).toHaveLength(1);
+  });
+});
+
+describe('createProgressPdf', () => {
+  const measurements = [
+    { takenAt: '2026-11-10T10:00', weightKg: 81.5, heightCm: 175, waistCm: 96, bodyFatPct: 31 },
+    { takenAt: '2026-12-01T10:00', weightKg: 187, voided: true },
+    { takenAt: '2027-01-05T10:00', weightKg: 79.2, waistCm: 92.5, bodyFatPct: 29.4 },
+    { takenAt: '2027-02-02T00:30', weightKg: 78.3 },
+  ];
+
+  test.each([
+    ['en', 'Weight over time', '−3.2 kg\nsince Nov 10, 2026', 'Feb 2, 2027 78.3 – 25.6 – –'],
+    ['es', 'Evolución del peso', '−3,2 kg\ndesde el 10 nov 2026', '2 feb 2027 78,3 – 25,6 – –'],
+    ['pt', 'Evolução do peso', '−3,2 kg\ndesde 10 de nov. de 2026', '2 de fev. de 2027 78,3 – 25,6 – –'],
+  ])('localizes to %s the chart, summary and table', async (language, chartHeading, weightChange, latestRow) => {
+    const { text } = await renderProgress(measurements, language);
+
+    expect(text).toContain(chartHeading);
+    expect(text).toContain(weightChange);
+    expect(text).toContain(latestRow);
+  });
+
+  test('excludes a voided measurement, leaving one weight with no chart and no change', async () => {
+    const { text } = await renderProgress(measurements.slice(0, 2));
+
+    expect(text).toContain('81.5 kg');
+    expect(text).not.toMatch(/187|Weight over time|since/);
+  });
+
+  test('charts equal weights taken at the same instant', async () => {
+    const { text } = await renderProgress([measurements[0], measurements[0]]);
+
+    expect(text).toContain('81.0\n81.5\n82.0');
+  });
+
+  test('states that a patient has no measurements', async () => {
+    const { text } = await renderProgress([]);
+
+    expect(text).toContain('No measurements have been recorded yet.');
+  });
+
+  test('lists 500 measurements, with the header row on each page', async () => {
+    const weeklyMeasurements = Array.from({ length: 500 }, (_, index) => ({
+      takenAt: NOW - index * 7 * DAY_MS,
+      weightKg: (700 + index) / 10,
+    }));
+
+    const { pages, text } = await renderProgress(weeklyMeasurements);
+
+    const printedWeights = [...text.matchAll(/, \d{4} ([\d.]+) –/g)].map((match) => Number(match[1]));
+    expect(printedWeights).toEqual(weeklyMeasurements.map((measurement) => measurement.weightKg));
+    for (const page of pages) expect(page.text).toContain('Date Weight (kg) Height (cm) BMI Waist (cm) Body fat (%)');
+  });
+});
+
+test.each([
+  ['an assistant without clinical.view', 'assistant'],
+  ['an associate to whom the patient is not assigned', 'associate'],
+])('denies both PDFs to %s', async (_description, role) => {
+  const member = await practice.createMember(role);
+  const plan = await createPlan();
+  const expectedError = { reason: 'not_allowed' };
+
+  await expect(member.api.createPlanPdf({ planId: plan.id, language: 'en' })).rejects.toMatchObject(expectedError);
+  await expect(member.api.createProgressPdf({ patientId: patient.id, language: 'en' })).rejects.toMatchObject(
+    expectedError,
+  );
+});

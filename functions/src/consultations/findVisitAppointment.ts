@@ -1,6 +1,7 @@
-import { appointmentSchema, parseRecord, type Appointment, type Consultation } from '@sorrel/domain';
+import type { Appointment, Consultation } from '@sorrel/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
+import { findAppointment } from '../schedule/appointmentStore';
 
 /** Returns the appointment `appointmentId`, or null when there is none or it is not for `patientId`. */
 export async function findVisitAppointment(
@@ -9,7 +10,6 @@ export async function findVisitAppointment(
   { appointmentId, patientId }: Pick<Consultation, 'appointmentId' | 'patientId'>,
 ): Promise<Appointment | null> {
   if (appointmentId === null) return null;
-  const document = await transaction.get(context.firestore.doc(`appointments/${appointmentId}`));
-  const appointment = parseRecord(appointmentSchema, document);
+  const appointment = await findAppointment(transaction, context, appointmentId);
   return appointment?.patientId === patientId ? appointment : null;
 }

@@ -14,6 +14,7 @@ import { addAuditEvent } from '../core/addAuditEvent';
 import { assertRevision } from '../core/assertRevision';
 import { assertAllowed } from '../core/authorization';
 import type { CallContext } from '../core/context';
+import { getAppointmentReference } from '../schedule/appointmentStore';
 import { authorizeAuthor, findConsultation, getConsultationReference } from './consultationRecord';
 import { findVisitAppointment } from './findVisitAppointment';
 
@@ -67,7 +68,7 @@ export async function signConsultation(
       });
     }
     if (appointment?.state === 'confirmed') {
-      transaction.update(firestore.doc(`appointments/${appointment.id}`), { state: 'completed' });
+      transaction.update(getAppointmentReference(context, appointment.id), { state: 'completed' });
     }
     addAuditEvent(transaction, context, {
       action: 'consultation_signed',

@@ -1,25 +1,15 @@
-import { conversationSchema, isConsultationIdOf, parseRecord, type MediaParent, type Membership } from '@sorrel/domain';
+import { isConsultationIdOf, type MediaParent } from '@sorrel/domain';
 import type { Transaction } from 'firebase-admin/firestore';
+import { authorizeConversation } from '../chat/conversationDocuments';
 import { authorizeAuthor, findConsultation } from '../consultations/consultationRecord';
-import { assertAllowed, authorizeMember, authorizePatient } from '../core/authorization';
+import { assertAllowed, authorizePatient } from '../core/authorization';
 import type { CallContext } from '../core/context';
 import { findMedia, type Media } from './mediaRecord';
 
 type ClinicalPermission = 'clinical.view' | 'clinical.edit';
 
-async function authorizeConversation(
-  transaction: Transaction,
-  context: CallContext,
-  conversationId: string,
-): Promise<Membership> {
-  const reference = context.firestore.doc(`conversations/${conversationId}`);
-  const conversation = parseRecord(conversationSchema, await transaction.get(reference));
-  assertAllowed(conversation && conversation.staffIds.includes(context.userId));
-  return authorizeMember(transaction, context, conversation.practiceId, ['chat']);
-}
-
 /**
- * Returns the caller's membership, or throws `not_allowed` unless the caller may access the parent record.
+ * Returns the parent's practice, or throws `not_allowed` unless the caller may access the parent record.
  * A test or a consultation requires `permission` and need not exist yet; a conversation requires `chat`.
  */
 export async function authorizeMediaParent(
@@ -27,7 +17,7 @@ export async function authorizeMediaParent(
   context: CallContext,
   { parentType, parentId, patientId }: MediaParent,
   permission: ClinicalPermission,
-): Promise<Membership> {
+): Promise<{ practiceId: string }> {
   if (parentType === 'conversation') return authorizeConversation(transaction, context, parentId);
   assertAllowed(patientId);
 

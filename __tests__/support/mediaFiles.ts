@@ -1,0 +1,41 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { countMediaChunks, getMediaChunkRange } from '@sorrel/domain';
+
+const PARALLEL_CHUNK_COUNT = 3;
+
+export const PNG_BYTES = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
+  'base64',
+);
+export const ZIP_BYTES = Buffer.concat([Buffer.from('PK\x05\x06'), Buffer.alloc(18)]);
+
+export function createPdfBytes(sizeBytes = 100) {
+  const header = Buffer.from('%PDF-1.7\n');
+  return Buffer.concat([header, randomBytes(sizeBytes - header.length)]);
+}
+
+/** Returns an MP4 `ftyp` box with the four-character major `brand`. */
+export function createClipBytes(brand = 'M4A ') {
+  return Buffer.from(`\0\0\0\x18ftyp${brand}\0\0\0\0isommp42`);
+}
+
+export function uploadChunk(api, key, bytes, chunkIndex) {
+  const { offset, length } = getMediaChunkRange(bytes.length, chunkIndex);
+  return api.uploadMediaChunk({ key, chunkIndex, base64: bytes.toString('base64', offset, offset + length) });
+}
+
+/** Uploads the chunks from `startIndex` up to but excluding `endIndex`, in parallel batches. */
+export async function uploadChunks(api, key, bytes, startIndex, endIndex = countMediaChunks(bytes.length)) {
+  for (let batchStart = startIndex; batchStart < endIndex; batchStart += PARALLEL_CHUNK_COUNT) {
+    const length = Math.min(PARALLEL_CHUNK_COUNT, endIndex - batchStart);
+    await Promise.all(Array.from({ length }, (_, offset) => uploadChunk(api, key, bytes, batchStart + offset)));
+  }
+}
+
+/** Starts or resumes an upload with the `startMediaUpload` fields in `request`, completes it and returns its key. */
+export async function uploadMedia(api, bytes, { key = randomUUID(), ...request }) {
+  const { nextChunkIndex } = await api.startMediaUpload({ key, sizeBytes: bytes.length, ...request });
+  await uploadChunks(api, key, bytes, nextChunkIndex);
+  await api.completeMediaUpload({ key });
+  return key;
+}

@@ -1,0 +1,34 @@
+import type { Account } from '../api/account';
+import { buildUserPrefix } from '../constants/storageNames';
+import type { AppDependencies } from '../dependencies/AppDependencies';
+import { CacheStorage } from '../offline/cache/CacheStorage';
+import { RemoteCache } from '../offline/cache/RemoteCache';
+import { EncryptedStorage } from '../offline/EncryptedStorage';
+import { createOutboxTransport } from '../offline/outbox/handlers';
+import { Outbox } from '../offline/outbox/Outbox';
+import { OutboxStore } from '../offline/outbox/OutboxStore';
+
+/** A signed-in user and their data on this device. */
+export interface Session extends Account {
+  storage: EncryptedStorage;
+  cache: RemoteCache;
+  outbox: Outbox;
+}
+
+/** Loads the stored cache index and outbox of `account`. Makes no request. */
+export async function openSession(dependencies: AppDependencies, account: Account): Promise<Session> {
+  const storage = new EncryptedStorage(dependencies.device, buildUserPrefix(account.userId));
+  const cacheStorage = new CacheStorage(storage);
+  const outboxStore = new OutboxStore(storage, dependencies.clock);
+  await Promise.all([cacheStorage.load(), outboxStore.load()]);
+
+  const cache = new RemoteCache(dependencies.backend, cacheStorage);
+  const outbox = new Outbox(outboxStore, createOutboxTransport({ ...dependencies, userId: account.userId, cache }));
+  return { ...account, storage, cache, outbox };
+}
+
+/** Stops the session's background work. Its stored data remains. */
+export function closeSession(session: Session): void {
+  session.outbox.close();
+  session.cache.close();
+}

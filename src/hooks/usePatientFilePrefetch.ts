@@ -1,0 +1,4 @@
+// SKELETON
+export function usePatientFilePrefetch(_isAgendaPainted: boolean) {
+  return;
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function useUnreadMessageCount() {
+  return 0;
+}

@@ -1,0 +1,102 @@
+import { getErrorReason, type AppError } from '@sorrel/domain';
+import { partialMatchKey, QueryClient, queryOptions } from '@tanstack/react-query';
+import type { Backend } from '../../api/backend';
+import type { RemoteQuery, RemoteQueryKey } from '../../api/remoteQuery';
+import { toAppError } from '../../api/runRequest';
+import { Observable } from '../Observable';
+import type { CacheStorage } from './CacheStorage';
+import { shareUnchangedRows } from './shareUnchangedRows';
+
+/** One user's server data: a react-query client in memory, backed by `CacheStorage`. */
+export class RemoteCache {
+  /** The latest failure to read or write a stored entry. The data in memory is unaffected. */
+  readonly storageError = new Observable<AppError | null>(null);
+
+  readonly queryClient = new QueryClient({
+    defaultOptions: {
+      // `runRequest` rejects when offline. The default network mode would pause the request and send it later.
+      queries: { networkMode: 'always', retry: false, refetchOnReconnect: true, structuralSharing: shareUnchangedRows },
+      mutations: { networkMode: 'always' },
+    },
+  });
+
+  private isClosed = false;
+
+  constructor(
+    private readonly backend: Backend,
+    private readonly storage: CacheStorage,
+  ) {}
+
+  /** Returns react-query options that show the stored result first and then fetch. */
+  buildOptions<Data>(query: RemoteQuery<Data>) {
+    return queryOptions<Data, AppError>({
+      queryKey: [query.key],
+      queryFn: async () => {
+        await this.restore(query.key);
+        try {
+          return this.setData(query.key, await query.fetch(this.backend));
+        } catch (error) {
+          if (getErrorReason(error) === 'not_allowed') this.evictDenied(query, toAppError(error));
+          throw error;
+        }
+      },
+    });
+  }
+
+  /** Writes the live results of `query` into the cache. Returns the unsubscribe function. */
+  subscribe<Data>(query: RemoteQuery<Data>): (() => void) | undefined {
+    return query.subscribe?.(
+      this.backend,
+      (data) => this.setData(query.key, data),
+      (error) => {
+        if (error.reason === 'not_allowed') this.evictDenied(query, error);
+      },
+    );
+  }
+
+  setData<Data>(key: RemoteQueryKey, data: Data): Data {
+    if (this.isClosed) return data;
+    const previousData = this.queryClient.getQueryData([key]);
+    const isChanged = this.queryClient.setQueryData([key], data) !== previousData;
+    if (isChanged && !key.isTransient) this.storage.write(key, data).catch(this.reportStorageError);
+    return data;
+  }
+
+  /** Returns the result of `key` from memory or storage, or undefined when it has none. Makes no request. */
+  async restore<Data>(key: RemoteQueryKey): Promise<Data | undefined> {
+    if (this.queryClient.getQueryData([key]) === undefined) {
+      const storedData = await this.storage.read<Data>(key).catch(this.reportStorageError);
+      // A listener may have delivered newer data during the read.
+      if (this.queryClient.getQueryData([key]) === undefined)
+        this.queryClient.setQueryData<unknown>([key], storedData, { updatedAt: 0 });
+    }
+    return this.queryClient.getQueryData<Data>([key]);
+  }
+
+  listStoredKeys(filter: Partial<RemoteQueryKey>): RemoteQueryKey[] {
+    return this.storage.listKeys().filter((key) => partialMatchKey([key], [filter]));
+  }
+
+  /** Removes the entries that `isEvicted` selects from memory and storage. */
+  async evict(isEvicted: (key: RemoteQueryKey) => boolean): Promise<void> {
+    this.queryClient.removeQueries({ predicate: ({ queryKey }) => isEvicted(queryKey[0] as RemoteQueryKey) });
+    await this.storage.remove(this.storage.listKeys().filter(isEvicted)).catch(this.reportStorageError);
+  }
+
+  /** Empties the memory cache and stops storing the results of requests that are still in flight. */
+  close(): void {
+    this.isClosed = true;
+    this.queryClient.clear();
+  }
+
+  /** Replaces the data with `error` in place, because removing a query does not update the screens that observe it. */
+  private evictDenied(query: RemoteQuery<unknown>, error: AppError): void {
+    const filter = query.evictOnDenial ?? query.key;
+    for (const cachedQuery of this.queryClient.getQueryCache().findAll({ queryKey: [filter] })) {
+      cachedQuery.setState({ data: undefined, status: 'error', error });
+    }
+    this.storage.remove(this.listStoredKeys(filter)).catch(this.reportStorageError);
+  }
+
+  private readonly reportStorageError = (error: unknown): void => this.storageError.set(toAppError(error));
+}

@@ -1,0 +1,43 @@
+import type { AppError } from '@sorrel/domain';
+import { hashKey, useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import type { RemoteQuery } from '../../api/remoteQuery';
+import type { RemoteCache } from './RemoteCache';
+
+export interface QueryState<Data> {
+  /** Undefined until the cache or the server supplies a result. A network failure never clears it. */
+  data: Data | undefined;
+  error: AppError | null;
+  refetch(): Promise<void>;
+}
+
+export interface QuerySettings {
+  /** False makes no request, for example when the membership lacks the permission. */
+  isEnabled?: boolean;
+}
+
+/** Returns the cached result of `query` and keeps it live while the component is mounted. */
+export function useCachedQuery<Data>(
+  cache: RemoteCache,
+  query: RemoteQuery<Data>,
+  { isEnabled = true }: QuerySettings = {},
+): QueryState<Data> {
+  const {
+    data,
+    error,
+    refetch: refetchQuery,
+  } = useQuery({ ...cache.buildOptions(query), enabled: isEnabled }, cache.queryClient);
+  const [refetchCount, setRefetchCount] = useState(0);
+
+  const startListener = useEffectEvent(() => cache.subscribe(query));
+  const keyHash = hashKey([query.key]);
+  // An error ends a Firestore listener, so each refetch also restarts it.
+  useEffect(() => (isEnabled ? startListener() : undefined), [cache, keyHash, query.rowLimit, isEnabled, refetchCount]);
+
+  const refetch = useCallback(async () => {
+    setRefetchCount((count) => count + 1);
+    await refetchQuery();
+  }, [refetchQuery]);
+
+  return useMemo(() => ({ data, error, refetch }), [data, error, refetch]);
+}

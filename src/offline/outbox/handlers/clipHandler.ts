@@ -1,0 +1,6 @@
+// SKELETON
+import type { OutboxHandler } from '../OutboxHandler';
+
+export type ClipPayload = { clipId: string };
+
+export const clipHandler: OutboxHandler<ClipPayload> = { async send() {} };

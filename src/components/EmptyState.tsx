@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import { createThemedStyles, GUTTER, RADIUS } from '../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress(): unknown };
+}
+
+export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <View style={styles.iconCircle}>
+        <Icon name={icon} size={34} color="textSecondary" />
+      </View>
+      <AppText variant="heading" style={styles.text}>
+        {title}
+      </AppText>
+      {message !== undefined && (
+        <AppText variant="secondary" style={styles.text}>
+          {message}
+        </AppText>
+      )}
+      {action && <Button {...action} variant="secondary" style={styles.action} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: GUTTER },
+  iconCircle: { padding: 20, marginBottom: 8, borderRadius: RADIUS.pill, backgroundColor: colors.surface },
+  text: { textAlign: 'center' },
+  action: { marginTop: 12, paddingHorizontal: 24 },
+}));

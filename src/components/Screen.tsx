@@ -1,0 +1,13 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../theme';
+
+/** The root of every screen. It clears the status bar; lists and footers clear the bottom edge themselves. */
+export function Screen({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  return <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>{children}</View>;
+}
+
+const useStyles = createThemedStyles((colors) => ({ screen: { flex: 1, backgroundColor: colors.background } }));

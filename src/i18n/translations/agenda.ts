@@ -1,0 +1,4 @@
+import { defineTranslations } from '../defineTranslations';
+
+// SKELETON
+export const agenda = defineTranslations({ en: {}, es: {}, pt: {} });

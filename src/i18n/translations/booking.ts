@@ -1,0 +1,4 @@
+import { defineTranslations } from '../defineTranslations';
+
+// SKELETON
+export const booking = defineTranslations({ en: {}, es: {}, pt: {} });

@@ -1,0 +1,4 @@
+import { defineTranslations } from '../defineTranslations';
+
+// SKELETON
+export const consultation = defineTranslations({ en: {}, es: {}, pt: {} });

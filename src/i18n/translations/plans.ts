@@ -1,0 +1,4 @@
+import { defineTranslations } from '../defineTranslations';
+
+// SKELETON
+export const plans = defineTranslations({ en: {}, es: {}, pt: {} });

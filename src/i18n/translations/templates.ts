@@ -1,0 +1,4 @@
+import { defineTranslations } from '../defineTranslations';
+
+// SKELETON
+export const templates = defineTranslations({ en: {}, es: {}, pt: {} });

@@ -1,0 +1,4 @@
+import { defineTranslations } from '../defineTranslations';
+
+// SKELETON
+export const tests = defineTranslations({ en: {}, es: {}, pt: {} });

@@ -1,0 +1,4 @@
+import { defineTranslations } from '../defineTranslations';
+
+// SKELETON
+export const visitSummary = defineTranslations({ en: {}, es: {}, pt: {} });

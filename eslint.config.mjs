@@ -50,6 +50,15 @@ export default defineConfig(
     },
   },
   {
+    // React Navigation's documented patterns for lazy screens and for typing `useNavigation`.
+    files: ['src/navigation/**'],
+    rules: {
+      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+  {
     files: ['__tests__/**'],
     extends: [jest.configs['flat/recommended']],
     rules: {

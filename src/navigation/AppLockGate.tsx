@@ -1,0 +1,6 @@
+// SKELETON
+import type { PropsWithChildren } from 'react';
+
+export function AppLockGate({ children }: PropsWithChildren) {
+  return children;
+}

@@ -1,0 +1,82 @@
+import type { Membership } from '@sorrel/domain';
+import { useCallback, useMemo, type PropsWithChildren } from 'react';
+import { PracticeContext, type ActivePractice } from '../auth/PracticeContext';
+import { useSession } from '../auth/SessionProvider';
+import { useOwnMemberships } from '../auth/useOwnMemberships';
+import { USER_STORAGE_NAMES } from '../constants/storageNames';
+import { useMembershipPractice } from '../hooks/practices';
+import { TimeZoneContext } from '../i18n/useFormatters';
+import { useStoredValue } from '../offline/useStoredValue';
+import { NoPracticeScreen } from '../screens/NoPracticeScreen';
+import { PracticeLoadingScreen } from '../screens/PracticeLoadingScreen';
+import { PracticePickerScreen } from '../screens/PracticePickerScreen';
+import { NavigationShell } from './NavigationShell';
+
+function findActiveMembership(memberships: Membership[], practiceId: string | null): Membership | undefined {
+  return memberships.length === 1
+    ? memberships[0]
+    : memberships.find((membership) => membership.practiceId === practiceId);
+}
+
+/** Renders `children` once a practice is active, and until then the screen that says why none is. */
+export function PracticeGate({ children }: PropsWithChildren) {
+  const membershipsQuery = useOwnMemberships();
+  const [practiceId, storePracticeId] = useStoredValue<string>(
+    useSession().storage,
+    USER_STORAGE_NAMES.activePracticeId,
+  );
+  // A failed write only means that the picker appears again at the next launch.
+  const selectPractice = useCallback((id: string) => void storePracticeId(id).catch(console.warn), [storePracticeId]);
+  if (practiceId === undefined) return null;
+
+  const memberships = membershipsQuery.data;
+  const membership = memberships && findActiveMembership(memberships, practiceId);
+  if (!membership) {
+    return (
+      <NavigationShell>
+        {!memberships && <PracticeLoadingScreen query={membershipsQuery} />}
+        {memberships?.length === 0 && <NoPracticeScreen />}
+        {memberships && memberships.length > 1 && (
+          <PracticePickerScreen memberships={memberships} onSelect={selectPractice} />
+        )}
+      </NavigationShell>
+    );
+  }
+  return (
+    <PracticeProvider
+      key={membership.practiceId}
+      membership={membership}
+      memberships={memberships}
+      selectPractice={selectPractice}
+    >
+      {children}
+    </PracticeProvider>
+  );
+}
+
+function PracticeProvider({
+  membership,
+  memberships,
+  selectPractice,
+  children,
+}: PropsWithChildren<Omit<ActivePractice, 'practice'>>) {
+  const practiceQuery = useMembershipPractice(membership);
+  const practice = practiceQuery.data;
+  const activePractice = useMemo(
+    () => practice && { practice, membership, memberships, selectPractice },
+    [practice, membership, memberships, selectPractice],
+  );
+
+  if (!activePractice) {
+    return (
+      <NavigationShell>
+        <PracticeLoadingScreen query={practiceQuery} />
+      </NavigationShell>
+    );
+  }
+  return (
+    <PracticeContext value={activePractice}>
+      <TimeZoneContext value={activePractice.practice.timezone}>{children}</TimeZoneContext>
+    </PracticeContext>
+  );
+}

@@ -1,0 +1,5 @@
+import type { RouteTable } from './RouteTable';
+
+export type CommunityRouteParams = Record<never, never>;
+
+export const communityRoutes: RouteTable<CommunityRouteParams> = {};

@@ -1,0 +1,17 @@
+import { canListPatients } from '@sorrel/domain';
+import type { RouteTable } from './RouteTable';
+
+export type PatientRouteParams = {
+  PatientFile: {
+    patientId: string;
+    segment?:
+      'history' | 'measurements' | 'progress' | 'tests' | 'plans' | 'consultations' | 'forms' | 'visits' | 'payments';
+  };
+};
+
+export const patientRoutes: RouteTable<PatientRouteParams> = {
+  PatientFile: {
+    isAllowed: canListPatients,
+    getComponent: () => require('../../screens/PatientFileScreen').PatientFileScreen,
+  },
+};

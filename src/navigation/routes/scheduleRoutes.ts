@@ -1,0 +1,17 @@
+import { requirePermission, type RouteTable } from './RouteTable';
+
+export type ScheduleRouteParams = {
+  Appointment: { appointmentId: string };
+  Booking: { patientId?: string; date?: string };
+};
+
+export const scheduleRoutes: RouteTable<ScheduleRouteParams> = {
+  Appointment: {
+    isAllowed: requirePermission('schedule.view'),
+    getComponent: () => require('../../screens/AppointmentScreen').AppointmentScreen,
+  },
+  Booking: {
+    isAllowed: requirePermission('schedule.edit'),
+    getComponent: () => require('../../screens/BookingScreen').BookingScreen,
+  },
+};

@@ -1,0 +1,6 @@
+// SKELETON
+import type { Appointment } from '@sorrel/domain';
+
+export function VisitSummary(_props: { appointment: Appointment }) {
+  return null;
+}

@@ -1,0 +1,1 @@
+export { FormResponseScreen } from './FormResponseScreen';

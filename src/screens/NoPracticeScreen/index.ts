@@ -1,0 +1,1 @@
+export { NoPracticeScreen } from './NoPracticeScreen';

@@ -1,0 +1,4 @@
+// SKELETON
+export function OutboxScreen() {
+  return null;
+}

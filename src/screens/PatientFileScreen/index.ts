@@ -1,0 +1,1 @@
+export { PatientFileScreen } from './PatientFileScreen';

@@ -1,0 +1,1 @@
+export { PracticeLoadingScreen } from './PracticeLoadingScreen';

@@ -1,0 +1,1 @@
+export { PracticePickerScreen } from './PracticePickerScreen';

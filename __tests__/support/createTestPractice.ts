@@ -6,6 +6,14 @@ import { createApi } from './createApi';
 
 const DISPLAY_NAMES = { owner: 'Irene Castro', assistant: 'Marco Silva', associate: 'Priya Nair' };
 
+export const DEFAULT_PATIENT = {
+  firstName: 'Lucía',
+  lastName: 'Fernández',
+  birthDate: '1985-06-14',
+  sex: 'female',
+  archived: false,
+};
+
 /** Creates an Auth account and its `users` document, with no membership. */
 export async function createTestUser({ displayName = 'Dana Brooks', ...fields } = {}) {
   const id = randomUUID();
@@ -48,11 +56,7 @@ export async function createTestPractice(practiceFields = {}) {
   function createPatient(fields = {}) {
     return createDocument('patients', {
       practiceId,
-      firstName: 'Lucía',
-      lastName: 'Fernández',
-      birthDate: '1985-06-14',
-      sex: 'female',
-      archived: false,
+      ...DEFAULT_PATIENT,
       ...fields,
     });
   }

@@ -1,7 +1,9 @@
 const { pathToFileURL } = require('node:url');
-const { transformSync } = require('esbuild');
+const createCacheKeyFunction = require('@jest/create-cache-key-function').default;
+const { transformSync, version } = require('esbuild');
 
 module.exports = {
+  getCacheKey: createCacheKeyFunction([module.filename], [version]),
   process(source, filePath) {
     return transformSync(source, {
       sourcefile: filePath,
@@ -11,7 +13,7 @@ module.exports = {
       // Jest's module registry handles `require` but not `import()`.
       supported: { 'dynamic-import': false },
       define: { 'import.meta.url': JSON.stringify(pathToFileURL(filePath)) },
-      sourcemap: true,
+      sourcemap: !filePath.includes('node_modules'),
     });
   },
 };

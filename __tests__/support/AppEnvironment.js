@@ -1,0 +1,31 @@
+const { TestEnvironment } = require('jest-environment-node');
+const { createLoopbackFetch, LoopbackXmlHttpRequest } = require('./loopbackRequests');
+
+/** React Native's Jest environment, plus the network globals that the Firebase SDK's React Native build needs. */
+module.exports = class AppEnvironment extends TestEnvironment {
+  customExportConditions = ['require', 'react-native'];
+  timers = new Set();
+
+  async setup() {
+    await super.setup();
+    this.global.XMLHttpRequest = LoopbackXmlHttpRequest;
+    this.global.fetch = createLoopbackFetch(this.global.fetch);
+
+    // The SDK and react-query leave timers that would fire after the module registry is gone.
+    for (const functionName of ['setTimeout', 'setInterval']) {
+      const startTimer = this.global[functionName];
+      this.global[functionName] = (...timerArguments) => {
+        const timer = startTimer(...timerArguments);
+        if (this.timers) this.timers.add(timer);
+        else timer.close();
+        return timer;
+      };
+    }
+  }
+
+  async teardown() {
+    for (const timer of this.timers) timer.close();
+    this.timers = null;
+    await super.teardown();
+  }
+};

@@ -1,0 +1,63 @@
+import path from 'node:path';
+import type { Browser, Page } from 'playwright-core';
+import { createI18n } from '../../src/i18n/createI18n';
+import type { AdminConnection } from '../backend/connectAdmin';
+import { MAIN_PRACTICE } from '../seed/seedPractices';
+import type { Tour, TourContext } from './Tour';
+import type { Variant } from './variants';
+
+export interface TourSettings {
+  browser: Browser;
+  admin: AdminConnection;
+  previewUrl: string;
+  variant: Variant;
+  outputDirectory: string;
+}
+
+const ANIMATION_DURATION_MS = 500;
+const BUNDLE_TIMEOUT_MS = 600_000;
+
+function createTourContext(page: Page, { admin, variant, outputDirectory }: TourSettings): TourContext {
+  return {
+    page,
+    admin,
+    t: createI18n(variant.language).t as TourContext['t'],
+    pressControl: (name, role = 'button') => page.getByRole(role, { name }).first().click(),
+    fillField: (label, text) => page.getByRole('textbox', { name: label }).first().fill(text),
+    waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    async saveScreenshot(name) {
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.screenshot({ path: path.join(outputDirectory, `${name}.png`) });
+    },
+  };
+}
+
+/** Runs `tour` in a new browser profile. Rejects when a step fails or the page logs an error while online. */
+export async function runTour(name: string, tour: Tour, settings: TourSettings): Promise<void> {
+  const { appearance, locale, viewport, insets } = settings.variant;
+  const page = await settings.browser.newPage({ viewport, locale, deviceScaleFactor: 2 });
+  const context = createTourContext(page, settings);
+  const errorMessages: string[] = [];
+  page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    // Chromium itself logs each refused or offline request, which a tour may cause on purpose.
+    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
+      errorMessages.push(message.text());
+  });
+
+  try {
+    const devToolsSession = await page.context().newCDPSession(page);
+    await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    const url = new URL(settings.previewUrl);
+    url.searchParams.set('appearance', appearance);
+    if (tour.login) url.searchParams.set('login', tour.login);
+    await page.goto(url.href, { timeout: BUNDLE_TIMEOUT_MS });
+    if (tour.login === 'owner') await context.pressControl(MAIN_PRACTICE.name);
+    await tour.run(context);
+  } catch (error) {
+    await context.saveScreenshot(`failed-${name}`);
+    errorMessages.push(String(error));
+  }
+  await page.close();
+  if (errorMessages.length > 0) throw new Error(errorMessages.join('\n'));
+}

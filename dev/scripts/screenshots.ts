@@ -1,0 +1,33 @@
+import { parseArgs } from 'node:util';
+import getPort from 'get-port';
+import { connectAdmin } from '../backend/connectAdmin';
+import { startIsolatedBackend } from '../backend/startIsolatedBackend';
+import { LOOPBACK_HOST } from '../emulatorSettings';
+import { startPreviewMetro } from '../metro/startMetro';
+import { captureScreenshots } from '../screenshots/captureScreenshots';
+import { VARIANTS } from '../screenshots/variants';
+import { seedAll } from '../seed/seedAll';
+
+async function main() {
+  const { positionals: tourNames, values } = parseArgs({
+    allowPositionals: true,
+    options: { variant: { type: 'string', multiple: true, default: Object.keys(VARIANTS) } },
+  });
+
+  const previewPort = await getPort();
+  const metroProcess = await startPreviewMetro(previewPort, () => {});
+  process.on('exit', () => metroProcess.kill());
+  const backend = await startIsolatedBackend();
+  try {
+    const admin = connectAdmin(backend.ports);
+    await seedAll(admin);
+    const previewUrl = `http://${LOOPBACK_HOST}:${previewPort}/?ports=${JSON.stringify(backend.ports)}`;
+    const failureCount = await captureScreenshots(previewUrl, admin, { tourNames, variantNames: values.variant });
+    process.exitCode = failureCount > 0 ? 1 : 0;
+  } finally {
+    metroProcess.kill();
+    await backend.stop();
+  }
+}
+
+void main();

@@ -1,60 +1,42 @@
-import type { CalendarDate, Instant } from '@sorrel/domain';
+import { getCalendarDate, getWallClockTime, type CalendarDate, type Instant, type WallClockTime } from '@sorrel/domain';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { getDateConventions, type DateStyle } from './dateConventions';
 
-/** The examples are en-GB. */
-const DATE_STYLES = {
-  /** 8 Jan 2027 */
-  medium: { day: 'numeric', month: 'short', year: 'numeric' },
-  /** Friday 8 January */
-  long: { weekday: 'long', day: 'numeric', month: 'long' },
-  /** Fri 8 Jan 2027 */
-  weekdayDate: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
-  /** 8 Jan */
-  dayMonth: { day: 'numeric', month: 'short' },
-  /** January 2027 */
-  monthYear: { month: 'long', year: 'numeric' },
-  /** Jan 2027 */
-  shortMonthYear: { month: 'short', year: 'numeric' },
-  /** Jan */
-  month: { month: 'short' },
-  /** Fri */
-  weekday: { weekday: 'short' },
-} satisfies Record<string, Intl.DateTimeFormatOptions>;
-
-export type DateStyle = keyof typeof DATE_STYLES;
+export type { DateStyle };
 export type Formatters = ReturnType<typeof createFormatters>;
 
-/** Constructing an `Intl` format is far slower than using one, so instances are shared by locale and options. */
-function memoizeFormat<Options, Format>(IntlFormat: new (languageTag: string, options: Options) => Format) {
-  const formats = new Map<string, Format>();
-  return (languageTag: string, options: Options): Format => {
-    const key = JSON.stringify([languageTag, options]);
-    const format = formats.get(key) ?? new IntlFormat(languageTag, options);
-    formats.set(key, format);
-    return format;
-  };
+/** The options that Hermes supports on both platforms. */
+type NumberOptions = Pick<
+  Intl.NumberFormatOptions,
+  'style' | 'currency' | 'useGrouping' | 'minimumIntegerDigits' | 'minimumFractionDigits' | 'maximumFractionDigits'
+>;
+
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
+/** Constructing a format is far slower than using one, so instances are shared. */
+function getNumberFormat(languageTag: string, options: NumberOptions): Intl.NumberFormat {
+  const key = JSON.stringify([languageTag, options]);
+  const numberFormat = numberFormats.get(key) ?? new Intl.NumberFormat(languageTag, options);
+  numberFormats.set(key, numberFormat);
+  return numberFormat;
 }
 
-const getDateFormat = memoizeFormat<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>(Intl.DateTimeFormat);
-const getNumberFormat = memoizeFormat<Intl.NumberFormatOptions, Intl.NumberFormat>(Intl.NumberFormat);
-
 export function createFormatters(languageTag: string, timeZone: string, is24Hour: boolean) {
-  const timeOptions: Intl.DateTimeFormatOptions = is24Hour
-    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23', timeZone }
-    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12', timeZone };
+  const { locale, patterns } = getDateConventions(languageTag);
 
   /** An instant is shown in `timeZone`; a calendar date is shown unchanged. */
   function formatDate(value: Instant | CalendarDate, style: DateStyle = 'medium'): string {
-    const options = { ...DATE_STYLES[style], timeZone: typeof value === 'string' ? 'UTC' : timeZone };
-    return getDateFormat(languageTag, options).format(new Date(value));
+    const date = typeof value === 'string' ? value : getCalendarDate(value, timeZone);
+    return format(parseISO(date), patterns[style], { locale });
+  }
+
+  function formatWallClockTime(time: WallClockTime): string {
+    return format(parseISO(`2000-01-01T${time}`), is24Hour ? 'HH:mm' : 'h:mm\u00a0a', { locale });
   }
 
   function formatTime(instant: Instant): string {
-    return getDateFormat(languageTag, timeOptions).format(instant);
-  }
-
-  /** `time` is `HH:mm`. */
-  function formatWallClockTime(time: string): string {
-    return getDateFormat(languageTag, { ...timeOptions, timeZone: 'UTC' }).format(new Date(`2000-01-01T${time}:00Z`));
+    return formatWallClockTime(getWallClockTime(instant, timeZone));
   }
 
   function formatDateTime(instant: Instant, style: DateStyle = 'medium'): string {
@@ -62,7 +44,7 @@ export function createFormatters(languageTag: string, timeZone: string, is24Hour
   }
 
   /** Shows at most one decimal unless `options` says otherwise. */
-  function formatDecimal(value: number, options: Intl.NumberFormatOptions = {}): string {
+  function formatDecimal(value: number, options: NumberOptions = {}): string {
     return getNumberFormat(languageTag, { maximumFractionDigits: 1, ...options })
       .format(value)
       .replace('-', '−');
@@ -70,7 +52,9 @@ export function createFormatters(languageTag: string, timeZone: string, is24Hour
 
   /** Like `formatDecimal`, with a sign on every non-zero value. */
   function formatChange(value: number): string {
-    return formatDecimal(value, { signDisplay: 'exceptZero' });
+    const magnitude = formatDecimal(Math.abs(value));
+    if (magnitude === '0') return magnitude;
+    return (value > 0 ? '+' : '−') + magnitude;
   }
 
   function formatMoney(amount: number, currency: string): string {

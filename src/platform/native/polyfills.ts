@@ -8,21 +8,8 @@ import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-pluralrules/locale-data/es.js';
 import '@formatjs/intl-pluralrules/locale-data/pt.js';
 
-// On iOS, Hermes implements only part of `Intl.NumberFormat`. The locale `pt` is Brazilian Portuguese.
-import '@formatjs/intl-numberformat/polyfill-force.js';
-import '@formatjs/intl-numberformat/locale-data/en.js';
-import '@formatjs/intl-numberformat/locale-data/en-GB.js';
-import '@formatjs/intl-numberformat/locale-data/es.js';
-import '@formatjs/intl-numberformat/locale-data/es-419.js';
-import '@formatjs/intl-numberformat/locale-data/es-MX.js';
-import '@formatjs/intl-numberformat/locale-data/pt.js';
-
-// On iOS, Hermes rejects some IANA time zone names, such as `Asia/Kolkata`.
+// On iOS, Hermes rejects some IANA time zone names, such as `Asia/Kolkata`. This polyfill supplies only UTC offsets, to
+// @date-fns/tz, so it needs one locale. date-fns formats dates, and Hermes' own `Intl.NumberFormat` formats numbers.
 import '@formatjs/intl-datetimeformat/polyfill-force.js';
 import '@formatjs/intl-datetimeformat/locale-data/en.js';
-import '@formatjs/intl-datetimeformat/locale-data/en-GB.js';
-import '@formatjs/intl-datetimeformat/locale-data/es.js';
-import '@formatjs/intl-datetimeformat/locale-data/es-419.js';
-import '@formatjs/intl-datetimeformat/locale-data/es-MX.js';
-import '@formatjs/intl-datetimeformat/locale-data/pt.js';
 import '@formatjs/intl-datetimeformat/add-all-tz.js';

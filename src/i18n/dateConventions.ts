@@ -1,0 +1,51 @@
+import type { Locale } from 'date-fns/locale';
+import { enUS } from 'date-fns/locale/en-US';
+import { es } from 'date-fns/locale/es';
+import { ptBR } from 'date-fns/locale/pt-BR';
+
+const DAY_FIRST_PATTERNS = {
+  /** 8 Jan 2027 */
+  medium: 'd MMM yyyy',
+  /** Friday 8 January */
+  long: 'EEEE d MMMM',
+  /** Fri, 8 Jan 2027 */
+  weekdayDate: 'EEE, d MMM yyyy',
+  /** 8 Jan */
+  dayMonth: 'd MMM',
+  /** January 2027 */
+  monthYear: 'MMMM yyyy',
+  /** Jan 2027 */
+  shortMonthYear: 'MMM yyyy',
+  /** Jan */
+  month: 'MMM',
+  /** Fri */
+  weekday: 'EEE',
+};
+
+export type DateStyle = keyof typeof DAY_FIRST_PATTERNS;
+
+interface DateConventions {
+  locale: Locale;
+  /** date-fns format patterns. */
+  patterns: Record<DateStyle, string>;
+}
+
+const MONTH_FIRST_PATTERNS = {
+  ...DAY_FIRST_PATTERNS,
+  medium: 'MMM d, yyyy',
+  long: 'EEEE, MMMM d',
+  weekdayDate: 'EEE, MMM d, yyyy',
+  dayMonth: 'MMM d',
+};
+const SPANISH_PATTERNS = { ...DAY_FIRST_PATTERNS, long: "EEEE, d 'de' MMMM", monthYear: "MMMM 'de' yyyy" };
+// In the pt-BR locale `EEE` is a whole word and `EEEEEE` is the three-letter form.
+const PORTUGUESE_PATTERNS = { ...SPANISH_PATTERNS, weekdayDate: 'EEEEEE, d MMM yyyy', weekday: 'EEEEEE' };
+
+const MONTH_FIRST_LANGUAGE_TAGS = ['en', 'en-US', 'en-CA', 'en-PH'];
+
+export function getDateConventions(languageTag: string): DateConventions {
+  if (languageTag.startsWith('es')) return { locale: es, patterns: SPANISH_PATTERNS };
+  if (languageTag.startsWith('pt')) return { locale: ptBR, patterns: PORTUGUESE_PATTERNS };
+  const isMonthFirst = MONTH_FIRST_LANGUAGE_TAGS.includes(languageTag);
+  return { locale: enUS, patterns: isMonthFirst ? MONTH_FIRST_PATTERNS : DAY_FIRST_PATTERNS };
+}

@@ -4,6 +4,7 @@ import path from 'node:path';
 import getPort from 'get-port';
 import firebaseConfig from '../../firebase.dev.json';
 import { getBackendPorts, type BackendPorts } from '../emulatorSettings';
+import { checkPrerequisites } from './checkPrerequisites';
 import { BUILD_DIRECTORY, ROOT_DIRECTORY } from './paths';
 import { startBackend } from './startBackend';
 
@@ -27,6 +28,7 @@ async function createConfigWithFreePorts(): Promise<typeof firebaseConfig> {
 
 /** Starts an empty backend on free ports in a temporary directory, so that it can run beside `npm run dev`. */
 export async function startIsolatedBackend(): Promise<IsolatedBackend> {
+  await checkPrerequisites();
   await mkdir(BUILD_DIRECTORY, { recursive: true });
   const projectDirectory = await mkdtemp(path.join(BUILD_DIRECTORY, 'backend-'));
   const mailFilePath = path.join(projectDirectory, 'mail.jsonl');

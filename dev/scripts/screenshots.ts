@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 import getPort from 'get-port';
 import { connectAdmin } from '../backend/connectAdmin';
 import { startIsolatedBackend } from '../backend/startIsolatedBackend';
+import { waitForTriggers } from '../backend/waitForTriggers';
 import { LOOPBACK_HOST } from '../emulatorSettings';
 import { startPreviewMetro } from '../metro/startMetro';
 import { captureScreenshots } from '../screenshots/captureScreenshots';
@@ -15,17 +16,18 @@ async function main() {
   });
 
   const previewPort = await getPort();
-  const metroProcess = await startPreviewMetro(previewPort, () => {});
-  process.on('exit', () => metroProcess.kill());
+  const stopMetro = await startPreviewMetro(previewPort);
+  process.on('exit', stopMetro);
   const backend = await startIsolatedBackend();
   try {
     const admin = connectAdmin(backend.ports);
     await seedAll(admin);
+    await waitForTriggers(admin.firestore);
     const previewUrl = `http://${LOOPBACK_HOST}:${previewPort}/?ports=${JSON.stringify(backend.ports)}`;
     const failureCount = await captureScreenshots(previewUrl, admin, { tourNames, variantNames: values.variant });
     process.exitCode = failureCount > 0 ? 1 : 0;
   } finally {
-    metroProcess.kill();
+    stopMetro();
     await backend.stop();
   }
 }

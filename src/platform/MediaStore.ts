@@ -5,6 +5,13 @@ export interface MediaUpload extends StartMediaUploadRequest {
   localName: string;
 }
 
+/** A validated file in the upload directory. Whoever holds it must enqueue it or remove `localName`. */
+export interface PickedMediaFile extends Pick<MediaUpload, 'key' | 'localName' | 'sizeBytes'> {
+  originalName: string;
+  /** Detected from the file's leading bytes. */
+  contentType: MediaContentType;
+}
+
 export interface MediaStore {
   /**
    * Stores `file` under `file.key` and returns its true content type. Calling it again resumes an interrupted upload.

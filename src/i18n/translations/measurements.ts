@@ -1,4 +1,127 @@
 import { defineTranslations } from '../defineTranslations';
 
-// SKELETON
-export const measurements = defineTranslations({ en: {}, es: {}, pt: {} });
+export const measurements = defineTranslations({
+  en: {
+    fields: { weightKg: 'Weight', heightCm: 'Height', waistCm: 'Waist', bodyFatPct: 'Body fat', bmi: 'BMI' },
+    bmiValue: 'BMI {{value}}',
+    borrowedHeight: 'Height {{value}} from {{date}}',
+    bmiNeedsHeight: 'Add a height to see the BMI',
+    bmiNeedsWeight: 'Add a weight to see the BMI',
+    changeSince: '{{change}} since {{date}}',
+    noChange: 'No change',
+    add: 'Add measurement',
+    entries: 'Entries',
+    empty: { title: 'No measurements yet', message: 'Weight, height, waist and body fat will be listed here.' },
+    form: {
+      correct: 'Correct measurement',
+      date: 'Date',
+      hint: 'Fill in only what you measured.',
+      consultationHint: 'Taken in a signed consultation. Its note keeps the values as they were signed.',
+      saved: 'Measurement saved',
+    },
+    deletion: {
+      title: 'Delete this measurement?',
+      message: 'The entry of {{date}} will be marked as entered in error and leave the list and the charts.',
+      confirm: 'Delete measurement',
+      done: 'Measurement deleted',
+    },
+    weightConfirmation: {
+      title: 'Is this right?',
+      message: 'You entered {{weight}}. On {{date}} the weight was {{previousWeight}}, a difference of more than 10%.',
+      confirm: 'Yes, {{weight}} is right',
+      cancel: 'Correct the weight',
+    },
+    progress: {
+      needsOneMore: 'Add one more measurement to see this chart.',
+      needsTwo: 'Add two measurements to see this chart.',
+      report: 'Progress report',
+      point: '{{value}} on {{date}}',
+      chartDescription:
+        '{{field}} chart with {{pointCount}} points, from {{first}} to {{last}}. Lowest {{lowest}}, highest {{highest}}.',
+      touchHint: 'Touch a point to see its value and date.',
+    },
+  },
+  es: {
+    fields: { weightKg: 'Peso', heightCm: 'Altura', waistCm: 'Cintura', bodyFatPct: 'Grasa corporal', bmi: 'IMC' },
+    bmiValue: 'IMC {{value}}',
+    borrowedHeight: 'Altura de {{value}} del {{date}}',
+    bmiNeedsHeight: 'Añade la altura para ver el IMC',
+    bmiNeedsWeight: 'Añade el peso para ver el IMC',
+    changeSince: '{{change}} desde el {{date}}',
+    noChange: 'Sin cambios',
+    add: 'Añadir medición',
+    entries: 'Registros',
+    empty: {
+      title: 'Aún no hay mediciones',
+      message: 'Aquí aparecerán el peso, la altura, la cintura y la grasa corporal.',
+    },
+    form: {
+      correct: 'Corregir medición',
+      date: 'Fecha',
+      hint: 'Rellena solo lo que hayas medido.',
+      consultationHint: 'Se tomó en una consulta firmada. Su nota conserva los valores tal como se firmaron.',
+      saved: 'Medición guardada',
+    },
+    deletion: {
+      title: '¿Eliminar esta medición?',
+      message: 'El registro del {{date}} se marcará como erróneo y dejará de aparecer en la lista y en los gráficos.',
+      confirm: 'Eliminar medición',
+      done: 'Medición eliminada',
+    },
+    weightConfirmation: {
+      title: '¿Es correcto?',
+      message: 'Escribiste {{weight}}. El {{date}} el peso era de {{previousWeight}}: la diferencia supera el 10 %.',
+      confirm: 'Sí, {{weight}} es correcto',
+      cancel: 'Corregir el peso',
+    },
+    progress: {
+      needsOneMore: 'Añade una medición más para ver este gráfico.',
+      needsTwo: 'Añade dos mediciones para ver este gráfico.',
+      report: 'Informe de evolución',
+      point: '{{value}} el {{date}}',
+      chartDescription:
+        '{{field}}: gráfico con {{pointCount}} puntos, de {{first}} a {{last}}. Mínimo {{lowest}}, máximo {{highest}}.',
+      touchHint: 'Toca un punto para ver su valor y su fecha.',
+    },
+  },
+  pt: {
+    fields: { weightKg: 'Peso', heightCm: 'Altura', waistCm: 'Cintura', bodyFatPct: 'Gordura corporal', bmi: 'IMC' },
+    bmiValue: 'IMC {{value}}',
+    borrowedHeight: 'Altura de {{value}} em {{date}}',
+    bmiNeedsHeight: 'Informe a altura para ver o IMC',
+    bmiNeedsWeight: 'Informe o peso para ver o IMC',
+    changeSince: '{{change}} desde {{date}}',
+    noChange: 'Sem variação',
+    add: 'Adicionar medida',
+    entries: 'Registros',
+    empty: { title: 'Ainda não há medidas', message: 'Peso, altura, cintura e gordura corporal vão aparecer aqui.' },
+    form: {
+      correct: 'Corrigir medida',
+      date: 'Data',
+      hint: 'Preencha só o que você mediu.',
+      consultationHint: 'Registrada em uma consulta assinada. A anotação mantém os valores como foram assinados.',
+      saved: 'Medida salva',
+    },
+    deletion: {
+      title: 'Excluir esta medida?',
+      message: 'O registro de {{date}} será marcado como lançado por engano e sairá da lista e dos gráficos.',
+      confirm: 'Excluir medida',
+      done: 'Medida excluída',
+    },
+    weightConfirmation: {
+      title: 'Está correto?',
+      message: 'Você digitou {{weight}}. Em {{date}} o peso era {{previousWeight}}: a diferença passa de 10%.',
+      confirm: 'Sim, {{weight}} está correto',
+      cancel: 'Corrigir o peso',
+    },
+    progress: {
+      needsOneMore: 'Adicione mais uma medida para ver este gráfico.',
+      needsTwo: 'Adicione duas medidas para ver este gráfico.',
+      report: 'Relatório de evolução',
+      point: '{{value}} em {{date}}',
+      chartDescription:
+        '{{field}}: gráfico com {{pointCount}} pontos, de {{first}} a {{last}}. Mínimo {{lowest}}, máximo {{highest}}.',
+      touchHint: 'Toque em um ponto para ver o valor e a data.',
+    },
+  },
+});

@@ -1,0 +1,83 @@
+import type { Conversation, Patient } from '@sorrel/domain';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+import { callFunction } from '../api/callFunction';
+import { buildConversationQuery, buildConversationsQuery, buildMessagesQuery } from '../api/chat';
+import type { Page } from '../api/remoteQuery';
+import { usePermission, usePractice } from '../auth/PracticeContext';
+import { useDependencies } from '../dependencies/DependenciesContext';
+import { useCache } from './useCache';
+import { PAGE_SIZE, usePagedQuery, type PagedQueryState } from './usePagedQuery';
+import { useRemoteQuery } from './useRemoteQuery';
+
+/** Returns the first page of conversations. Makes no request without the `chat` permission. */
+export function useRecentConversations(): Conversation[] | undefined {
+  const query = buildConversationsQuery(usePractice().membership, PAGE_SIZE, 'firstPage');
+  return useRemoteQuery(query, { isEnabled: usePermission('chat') }).data?.rows;
+}
+
+/** Starts from the page that the tab badge has loaded, so the first open needs no connection. */
+export function useConversations(): PagedQueryState<Conversation> {
+  const { membership } = usePractice();
+  const recentConversations = useRecentConversations();
+  const query = usePagedQuery((rowLimit) => buildConversationsQuery(membership, rowLimit, 'allPages'));
+  return { ...query, data: query.data ?? recentConversations };
+}
+
+export function useConversation(conversationId: string) {
+  return useRemoteQuery(buildConversationQuery(conversationId));
+}
+
+export function useMessages(conversationId: string) {
+  return usePagedQuery((rowLimit) => buildMessagesQuery(conversationId, rowLimit));
+}
+
+/** Returns a function that caches a list's row as the result of `useConversation`. */
+export function useConversationCacheWriter(): (conversation: Conversation) => void {
+  const cache = useCache();
+  return useCallback((conversation) => cache.setData(buildConversationQuery(conversation.id), conversation), [cache]);
+}
+
+/** Returns a function that gives a group's title, or otherwise the names of the conversation's patients. */
+export function useConversationTitles(): (conversation: Conversation) => string {
+  const { t } = useTranslation();
+  return useCallback(
+    ({ kind, title, memberIds, memberNames }) => {
+      if (kind === 'group' && title) return title;
+      return memberIds.flatMap((patientId) => memberNames[patientId] ?? []).join(', ') || t('patient');
+    },
+    [t],
+  );
+}
+
+/** Returns a function that gives the id of a patient's one-to-one. It makes a request only when none is cached. */
+export function useDirectConversation(): (patient: Pick<Patient, 'id'>) => Promise<string> {
+  const { backend } = useDependencies();
+  const cache = useCache();
+  const cacheConversation = useConversationCacheWriter();
+
+  return async function getDirectConversationId(patient) {
+    const [pages, openedConversations] = await Promise.all([
+      cache.listData<Page<Conversation>>({ name: 'conversations' }),
+      cache.listData<Conversation | null>({ name: 'conversation' }),
+    ]);
+    const cachedConversation = [...openedConversations, ...pages.flatMap((page) => page.rows)].find(
+      (conversation) =>
+        conversation?.kind === 'direct' &&
+        conversation.memberIds.length === 1 &&
+        conversation.memberIds[0] === patient.id,
+    );
+    if (cachedConversation) {
+      cacheConversation(cachedConversation);
+      return cachedConversation.id;
+    }
+
+    const { conversationId } = await callFunction(backend, 'createConversation', {
+      conversationId: createUuid(),
+      kind: 'direct',
+      patientIds: [patient.id],
+    });
+    return conversationId;
+  };
+}

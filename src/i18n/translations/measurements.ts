@@ -10,7 +10,6 @@ export const measurements = defineTranslations({
     changeSince: '{{change}} since {{date}}',
     noChange: 'No change',
     add: 'Add measurement',
-    entries: 'Entries',
     empty: { title: 'No measurements yet', message: 'Weight, height, waist and body fat will be listed here.' },
     form: {
       correct: 'Correct measurement',
@@ -50,7 +49,6 @@ export const measurements = defineTranslations({
     changeSince: '{{change}} desde el {{date}}',
     noChange: 'Sin cambios',
     add: 'Añadir medición',
-    entries: 'Registros',
     empty: {
       title: 'Aún no hay mediciones',
       message: 'Aquí aparecerán el peso, la altura, la cintura y la grasa corporal.',
@@ -93,7 +91,6 @@ export const measurements = defineTranslations({
     changeSince: '{{change}} desde {{date}}',
     noChange: 'Sem variação',
     add: 'Adicionar medida',
-    entries: 'Registros',
     empty: { title: 'Ainda não há medidas', message: 'Peso, altura, cintura e gordura corporal vão aparecer aqui.' },
     form: {
       correct: 'Corrigir medida',

@@ -1,0 +1,1 @@
+export { MeasurementFormScreen } from './MeasurementFormScreen';

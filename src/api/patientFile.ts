@@ -10,9 +10,12 @@ import {
 import { collection, orderBy, query, where, type Firestore, type QueryConstraint } from 'firebase/firestore';
 import { defineDocumentQuery, defineListQuery, definePagedQuery } from './remoteQuery';
 
+/** Matches the cache key of every patient whose file was opened or prefetched. */
+export const PATIENT_KEY = { name: 'patient' };
+
 /** A denial of this query means that the patient is out of scope, so it evicts the patient's whole cached file. */
 export function buildPatientQuery(patientId: string) {
-  const patientQuery = defineDocumentQuery({ name: 'patient', patientId }, patientSchema, `patients/${patientId}`);
+  const patientQuery = defineDocumentQuery({ ...PATIENT_KEY, patientId }, patientSchema, `patients/${patientId}`);
   return { ...patientQuery, evictOnDenial: { patientId } };
 }
 
@@ -51,6 +54,10 @@ export function buildPlansQuery(patientId: string, rowLimit: number) {
     rowLimit,
     selectPatientRecords('plans', patientId, orderBy('state'), orderBy('startDate', 'desc')),
   );
+}
+
+export function buildPlanQuery(patientId: string, planId: string) {
+  return defineDocumentQuery({ name: 'plan', patientId, planId }, planSchema, `plans/${planId}`);
 }
 
 export function buildSignedConsultationsQuery(patientId: string, rowLimit: number) {

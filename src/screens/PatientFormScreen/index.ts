@@ -1,0 +1,1 @@
+export { PatientFormScreen } from './PatientFormScreen';

@@ -4,8 +4,12 @@ import { registerApp } from './registerApp';
 import { createDependencies } from './src/dependencies/createDependencies';
 import { createDeviceBackend } from './src/dependencies/createDeviceBackend';
 import { createNativeDevice } from './src/platform/native/createNativeDevice';
+import { registerBackgroundHandlers } from './src/platform/native/registerBackgroundHandlers';
 
 const device = createNativeDevice();
 const backend = createDeviceBackend(firebaseSettings, device);
+const dependencies = createDependencies(backend, device);
 
-registerApp(createDependencies(backend, device));
+registerBackgroundHandlers(dependencies.pushGateway.runBackgroundFetch);
+dependencies.pushGateway.resumeBackgroundFetch().catch(console.warn);
+registerApp(dependencies);

@@ -4,6 +4,7 @@ import { registerApp } from '../registerApp';
 import { createDependencies } from '../src/dependencies/createDependencies';
 import { createDeviceBackend } from '../src/dependencies/createDeviceBackend';
 import { createNativeDevice } from '../src/platform/native/createNativeDevice';
+import { registerBackgroundHandlers } from '../src/platform/native/registerBackgroundHandlers';
 import { connectEmulators } from './app/connectEmulators';
 import { DEV_PORTS } from './emulatorSettings';
 
@@ -12,5 +13,8 @@ const metroHost = new URL(NativeModules.SourceCode.getConstants().scriptURL).hos
 
 const device = createNativeDevice();
 const backend = connectEmulators(metroHost, DEV_PORTS, (settings) => createDeviceBackend(settings, device));
+const dependencies = createDependencies(backend, device);
 
-registerApp(createDependencies(backend, device));
+registerBackgroundHandlers(dependencies.pushGateway.runBackgroundFetch);
+dependencies.pushGateway.resumeBackgroundFetch().catch(console.warn);
+registerApp(dependencies);

@@ -1,6 +1,32 @@
-// SKELETON
 import type { PushGateway } from '../../src/platform/PushGateway';
+import { displayPush } from '../../src/push/displayPush';
+import { createFakePushGateway as createFakeServerGateway } from '../functions/createFakePushGateway';
+import type { FakeDevice } from './createFakeDevice';
 
-export function createFakePushGateway(): PushGateway {
-  return { register: async () => {}, unregister: async () => {}, onOpen: () => () => {} };
+interface FakePushGateway extends PushGateway, ReturnType<typeof createFakeServerGateway> {
+  /** Taps the displayed notification of `opaqueId`. */
+  simulateTap(opaqueId: string): void;
+}
+
+/** Returns both sides of the gateway, in memory. Every send is recorded; those to `deviceUserId` reach `device`. */
+export function createFakePushGateway(device: FakeDevice, deviceUserId: string): FakePushGateway {
+  const serverGateway = createFakeServerGateway();
+  let isRegistered = false;
+
+  return {
+    listPushes: serverGateway.listPushes,
+    async send(userId, kind, opaqueId) {
+      await serverGateway.send(userId, kind, opaqueId);
+      if (isRegistered && userId === deviceUserId) await displayPush(device, { kind, opaqueId });
+    },
+    async register() {
+      isRegistered = true;
+    },
+    async unregister() {
+      isRegistered = false;
+      await device.notifier.cancelAll();
+    },
+    onOpen: device.notifier.subscribeToTaps,
+    simulateTap: device.notifier.tapNotification,
+  };
 }

@@ -2,17 +2,17 @@ import { systemClock } from '@sorrel/domain';
 import { version } from '../../package.json';
 import type { Backend } from '../api/backend';
 import { createMediaStore } from '../api/createMediaStore';
-import { createPushGateway } from '../api/createPushGateway';
 import type { Device } from '../platform/Device';
+import { FirestorePushGateway } from '../push/FirestorePushGateway';
 import type { AppDependencies } from './AppDependencies';
 
-export function createDependencies(backend: Backend, device: Device): AppDependencies {
+export function createDependencies(backend: Backend, device: Device) {
   return {
     backend,
     device,
     mediaStore: createMediaStore(backend, device.files),
-    pushGateway: createPushGateway(backend, device),
+    pushGateway: new FirestorePushGateway(backend, device),
     clock: systemClock,
     appVersion: version,
-  };
+  } satisfies AppDependencies;
 }

@@ -1,10 +1,16 @@
 import type { NotificationData } from './Notifier';
 
 export interface PushGateway {
-  /** Starts delivery of the signed-in user's pushes to the device that `token` identifies. */
+  /**
+   * Starts delivery of the signed-in user's pushes to the device that `token` identifies.
+   * Safe to repeat. Rejects without a connection, and the caller retries.
+   */
   register(token: string): Promise<void>;
   /** Stops delivery and removes displayed notifications. Resolves promptly, with or without a connection or session. */
   unregister(): Promise<void>;
-  /** Calls `handler` for each tapped notification. Returns the unsubscribe function. */
+  /**
+   * Calls `handler` once for each tapped notification. A tap that occurs with no handler is passed to the next one.
+   * Returns the unsubscribe function.
+   */
   onOpen(handler: (payload: NotificationData) => void): () => void;
 }

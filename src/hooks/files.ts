@@ -13,7 +13,7 @@ import type { QueryState } from '../offline/cache/useCachedQuery';
 import { DownloadCache } from '../offline/DownloadCache';
 import type { FileSource } from '../platform/FilePicker';
 import type { PickedMediaFile } from '../platform/MediaStore';
-import { validateMediaFile } from '../platform/validateMediaFile';
+import { isPdfFile, validateMediaFile } from '../platform/validateMediaFile';
 
 /** The outbox deletes an upload copy once it is sent, so a view of that copy polls for its replacement. */
 const UPLOAD_COPY_POLL_INTERVAL_MS = 3_000;
@@ -23,6 +23,8 @@ export interface LocalFile {
   localName: string;
   /** For `Image` and `PdfView`. */
   uri: string;
+  /** Detected from the file's leading bytes. */
+  isPdf: boolean;
 }
 
 const downloadCachesBySession = new WeakMap<Session, DownloadCache>();
@@ -51,7 +53,7 @@ export function useMediaFileLoader(): (key: string) => Promise<LocalFile> {
         const uploadName = buildUploadName(userId, key);
         const isQueued = await files.exists(uploadName);
         const localName = isQueued ? uploadName : await downloadCache.loadFile(key, accessScope);
-        return { localName, uri: files.getUri(localName) };
+        return { localName, uri: files.getUri(localName), isPdf: await isPdfFile(files, localName) };
       } catch (error) {
         throw toAppError(error);
       }
@@ -64,10 +66,11 @@ export function useMediaFileLoader(): (key: string) => Promise<LocalFile> {
 export function useMediaFile(key: string): QueryState<LocalFile> {
   const loadMediaFile = useMediaFileLoader();
   const uploadName = buildUploadName(useSession().userId, key);
+  const accessScope = getAccessScope(usePractice().membership);
   // A result is not shared between components, because its file may have been deleted since it was resolved.
   const componentId = useId();
   const { data, error, refetch } = useQuery<LocalFile, AppError>({
-    queryKey: [{ name: 'mediaFile', key, componentId }],
+    queryKey: [{ name: 'mediaFile', key, componentId, accessScope }],
     queryFn: () => loadMediaFile(key),
     gcTime: 0,
     refetchInterval: ({ state }) =>

@@ -63,10 +63,9 @@ export class DownloadCache {
   private async findOrDownload(key: string, accessScope: string): Promise<string> {
     const { device, mediaStore, clock } = this.dependencies;
     const localName = this.buildLocalName(key);
-    if (await device.files.exists(localName)) {
-      await this.updateIndex((entries) => [...omitKey(entries, key), ...entries.filter((entry) => entry.key === key)]);
-      return localName;
-    }
+    const isRequested = (entry: IndexEntry) => entry.key === key && entry.accessScope === accessScope;
+    const usedEntries = await this.updateIndex((entries) => [...omitKey(entries, key), ...entries.filter(isRequested)]);
+    if (usedEntries.some(isRequested) && (await device.files.exists(localName))) return localName;
 
     const url = await mediaStore.getUrl(key);
     // The entry is written before the file, so that a terminated app leaves no file that the index does not list.
@@ -102,8 +101,9 @@ export class DownloadCache {
       for (const { key } of storedEntries) {
         if (!entries.some((entry) => entry.key === key)) await files.remove(this.buildLocalName(key));
       }
-      if (entries.length === 0) await files.remove(indexName);
-      else await files.writeBase64(indexName, Buffer.from(JSON.stringify(entries)).toString('base64'));
+      const json = JSON.stringify(entries);
+      if (json !== JSON.stringify(storedEntries))
+        await files.writeBase64(indexName, Buffer.from(json).toString('base64'));
       return entries;
     });
   }

@@ -6,7 +6,7 @@ export const files = defineTranslations({
     sourceHint: 'A PDF or an image of up to {{megabytes}} MB.',
     sources: { camera: 'Take a photo', photos: 'Choose from photos', files: 'Choose a file' },
     cameraDenied: 'Sorrel isn’t allowed to use the camera. Turn it on in settings, or choose a photo or a file.',
-    types: { pdf: 'PDF', image: 'Image' },
+    types: { pdf: 'PDF', image: 'Image', unknown: 'File' },
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     unreadable: {
@@ -19,7 +19,7 @@ export const files = defineTranslations({
     sourceHint: 'Un PDF o una imagen de hasta {{megabytes}} MB.',
     sources: { camera: 'Hacer una foto', photos: 'Elegir de la galería', files: 'Elegir un archivo' },
     cameraDenied: 'Sorrel no tiene permiso para usar la cámara. Actívalo en los ajustes o elige una foto o un archivo.',
-    types: { pdf: 'PDF', image: 'Imagen' },
+    types: { pdf: 'PDF', image: 'Imagen', unknown: 'Archivo' },
     zoomIn: 'Ampliar',
     zoomOut: 'Reducir',
     unreadable: {
@@ -33,7 +33,7 @@ export const files = defineTranslations({
     sources: { camera: 'Tirar uma foto', photos: 'Escolher da galeria', files: 'Escolher um arquivo' },
     cameraDenied:
       'O Sorrel não tem permissão para usar a câmera. Ative nas configurações ou escolha uma foto ou um arquivo.',
-    types: { pdf: 'PDF', image: 'Imagem' },
+    types: { pdf: 'PDF', image: 'Imagem', unknown: 'Arquivo' },
     zoomIn: 'Ampliar',
     zoomOut: 'Reduzir',
     unreadable: {

@@ -1,11 +1,23 @@
-import type { RouteTable } from './RouteTable';
+import { requirePermission, type RouteTable } from './RouteTable';
 
 export type TestRouteParams = {
-  FileViewer: { fileKey: string; fileType: 'image' | 'pdf'; title: string };
+  /** When `fileType` is omitted, it is detected from the file. */
+  FileViewer: { fileKey: string; fileType?: 'image' | 'pdf'; title: string };
+  TestResult: { patientId: string; testId: string };
+  /** `testId` is omitted for a new test. */
+  TestResultForm: { patientId: string; testId?: string };
 };
 
 export const testRoutes: RouteTable<TestRouteParams> = {
   FileViewer: {
     getComponent: () => require('../../screens/FileViewerScreen').FileViewerScreen,
+  },
+  TestResult: {
+    isAllowed: requirePermission('clinical.view'),
+    getComponent: () => require('../../screens/TestResultScreen').TestResultScreen,
+  },
+  TestResultForm: {
+    isAllowed: requirePermission('clinical.edit'),
+    getComponent: () => require('../../screens/TestResultFormScreen').TestResultFormScreen,
   },
 };

@@ -1,0 +1,1 @@
+export { TestResultFormScreen } from './TestResultFormScreen';

@@ -1,0 +1,1 @@
+export { TestResultScreen } from './TestResultScreen';

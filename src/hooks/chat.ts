@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { callFunction } from '../api/callFunction';
-import { buildConversationQuery, buildConversationsQuery, buildMessagesQuery } from '../api/chat';
+import { buildConversationQuery, buildConversationsQuery } from '../api/chat';
 import type { Page } from '../api/remoteQuery';
 import { usePermission, usePractice } from '../auth/PracticeContext';
 import { useDependencies } from '../dependencies/DependenciesContext';
@@ -27,10 +27,6 @@ export function useConversations(): PagedQueryState<Conversation> {
 
 export function useConversation(conversationId: string) {
   return useRemoteQuery(buildConversationQuery(conversationId));
-}
-
-export function useMessages(conversationId: string) {
-  return usePagedQuery((rowLimit) => buildMessagesQuery(conversationId, rowLimit));
 }
 
 /** Returns a function that caches a list's row as the result of `useConversation`. */

@@ -1,0 +1,80 @@
+import { isNetworkError, type Conversation, type Message } from '@sorrel/domain';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { callFunction } from '../api/callFunction';
+import { buildMessagesQuery } from '../api/chat';
+import { useSession } from '../auth/SessionProvider';
+import { useDependencies } from '../dependencies/DependenciesContext';
+import { useIsOnline } from '../offline/connectivity';
+import type { OutboxItem } from '../offline/outbox/OutboxItem';
+import { RetryScheduler } from '../offline/outbox/RetryScheduler';
+import { useOutboxItems } from './outbox';
+import { useMemberNames, useMembers } from './practices';
+import { usePagedQuery } from './usePagedQuery';
+
+export type UnsentMessage = OutboxItem<'message'>;
+export type SenderRole = 'self' | 'colleague' | 'patient';
+
+/** Newest first. */
+export function useMessages(conversationId: string) {
+  return usePagedQuery((rowLimit) => buildMessagesQuery(conversationId, rowLimit));
+}
+
+/** Oldest first. */
+export function useUnsentMessages(conversationId: string): UnsentMessage[] {
+  const items = useOutboxItems('message');
+  return useMemo(() => items.filter((item) => item.queueId === conversationId), [items, conversationId]);
+}
+
+/** Returns a function that gives the role and display name of a message's sender. */
+export function useSenderResolver() {
+  const { t } = useTranslation(['chat', 'common']);
+  const { userId } = useSession();
+  const practiceMembers = useMembers().data;
+  const getMemberName = useMemberNames();
+
+  return function resolveSender(conversation: Conversation, senderId: string): { role: SenderRole; name: string } {
+    if (senderId === userId) return { role: 'self', name: t('you') };
+    if (conversation.memberIds.includes(senderId)) {
+      return { role: 'patient', name: conversation.memberNames[senderId] || t('common:patient') };
+    }
+    const isColleague =
+      conversation.kind === 'direct' ||
+      conversation.staffIds.includes(senderId) ||
+      practiceMembers?.some((member) => member.userId === senderId);
+    return isColleague
+      ? { role: 'colleague', name: getMemberName(senderId) }
+      : { role: 'patient', name: t('formerMember') };
+  };
+}
+
+/** Returns the text of `message`, or what it attaches when it has none. */
+export function useMessageSummary(message: Message | null): string {
+  const { t } = useTranslation('chat');
+  if (!message) return t('noMessages.title');
+  return message.text || (message.kind === 'file' && message.fileName) || t(`kinds.${message.kind}`);
+}
+
+/** Resets the user's unread count whenever it is positive while `isVisible` is true and the app is in the foreground. */
+export function useUnreadCountReset(conversation: Conversation, isVisible: boolean): void {
+  const { backend } = useDependencies();
+  const { userId } = useSession();
+  const isOnline = useIsOnline();
+  const isInForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const conversationId = conversation.id;
+  const unreadCount = isVisible && isInForeground && isOnline ? conversation.unreadCounts[userId] : 0;
+  // One snapshot can combine a reset with the next message and so leave the count unchanged.
+  const lastMessageId = conversation.lastMessage?.id;
+
+  useEffect(() => {
+    if (!unreadCount) return;
+    const scheduler = new RetryScheduler(() =>
+      callFunction(backend, 'markConversationRead', { conversationId }).catch((error) => {
+        if (isNetworkError(error)) throw error;
+      }),
+    );
+    scheduler.startRun();
+    return () => scheduler.stop();
+  }, [backend, conversationId, unreadCount, lastMessageId]);
+}

@@ -1,0 +1,1 @@
+export { NewConversationScreen } from './NewConversationScreen';

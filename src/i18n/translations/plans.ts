@@ -31,6 +31,7 @@ export const plans = defineTranslations({
       kcalPerDay: '{{kcal}} kcal/day',
       inputs: 'Mifflin-St Jeor, from {{weight}} kg ({{weightDate}}), {{height}} cm ({{heightDate}}) and age {{age}}.',
       activityLevel: 'Activity level',
+      chooseLevel: 'Choose one for the daily total',
       levels: {
         sedentary: 'Sedentary',
         light: 'Lightly active',
@@ -72,6 +73,7 @@ export const plans = defineTranslations({
       kcalPerDay: '{{kcal}} kcal/día',
       inputs: 'Mifflin-St Jeor, con {{weight}} kg ({{weightDate}}), {{height}} cm ({{heightDate}}) y {{age}} años.',
       activityLevel: 'Nivel de actividad',
+      chooseLevel: 'Elige uno para ver el total diario',
       levels: {
         sedentary: 'Sedentario',
         light: 'Ligero',
@@ -113,6 +115,7 @@ export const plans = defineTranslations({
       kcalPerDay: '{{kcal}} kcal/dia',
       inputs: 'Mifflin-St Jeor, com {{weight}} kg ({{weightDate}}), {{height}} cm ({{heightDate}}) e {{age}} anos.',
       activityLevel: 'Nível de atividade',
+      chooseLevel: 'Escolha para ver o total diário',
       levels: {
         sedentary: 'Sedentário',
         light: 'Leve',

@@ -1,4 +1,4 @@
-import { canEditPatients, canListPatients } from '@sorrel/domain';
+import { canEditPatients, canListPatients, hasPermission, type HistorySection, type Membership } from '@sorrel/domain';
 import type { RouteTable } from './RouteTable';
 
 export type PatientRouteParams = {
@@ -9,7 +9,13 @@ export type PatientRouteParams = {
   };
   /** Adds a patient when `patientId` is omitted. */
   PatientForm: { patientId?: string };
+  HistoryEditor: { patientId: string; section: HistorySection };
 };
+
+/** An editor also reads the stored text, so it needs both clinical permissions. */
+export function canEditClinicalText(membership: Membership): boolean {
+  return hasPermission(membership, 'clinical.view') && hasPermission(membership, 'clinical.edit');
+}
 
 export const patientRoutes: RouteTable<PatientRouteParams> = {
   PatientFile: {
@@ -19,5 +25,9 @@ export const patientRoutes: RouteTable<PatientRouteParams> = {
   PatientForm: {
     isAllowed: canEditPatients,
     getComponent: () => require('../../screens/PatientFormScreen').PatientFormScreen,
+  },
+  HistoryEditor: {
+    isAllowed: canEditClinicalText,
+    getComponent: () => require('../../screens/HistoryEditorScreen').HistoryEditorScreen,
   },
 };

@@ -1,0 +1,46 @@
+import type { Tour } from '../Tour';
+
+export const tour: Tour = {
+  login: 'owner',
+  async run({ page, t, pressControl, fillField, waitForText, saveScreenshot }) {
+    const searchPatients = (text: string) => fillField(t('patients:search.label'), text);
+
+    await pressControl(t('common:tabs.Patients'), 'tab');
+    await waitForText('Álex Moreno');
+    await saveScreenshot('patients-list');
+
+    await searchPatients('al');
+    await waitForText('Víctor Almeida');
+    await saveScreenshot('patients-search');
+
+    await searchPatients('xyz');
+    await waitForText(t('patients:search.noMatch.title'));
+    await saveScreenshot('patients-no-match');
+
+    await pressControl(t('patients:add'));
+    await pressControl(t('common:actions.save'));
+    await waitForText(t('errors:birth_date_incomplete'));
+    await saveScreenshot('patients-form-errors');
+
+    await page.getByRole('textbox', { name: t('patients:form.firstName'), exact: true }).fill('Carmen');
+    await fillField(t('patients:form.lastName'), 'Ibanez');
+    await fillField(t('patients:form.dateParts.day'), '14');
+    await fillField(t('patients:form.dateParts.month'), '06');
+    await fillField(t('patients:form.dateParts.year'), '1946');
+    await pressControl(t('patients:sexes.female'), 'radio');
+    await saveScreenshot('patients-form');
+
+    await pressControl(t('common:actions.save'));
+    await waitForText(t('patients:duplicate.title'));
+    await saveScreenshot('patients-duplicate');
+    await pressControl(t('common:actions.close'));
+    await pressControl(t('common:actions.back'));
+    await pressControl(t('common:actions.discard'));
+
+    await page.context().setOffline(true);
+    await searchPatients('an');
+    await waitForText(t('patients:search.cachedOnly'));
+    await waitForText('Andrés Quispe');
+    await saveScreenshot('patients-offline');
+  },
+};

@@ -1,0 +1,1 @@
+export { HistoryEditorScreen } from './HistoryEditorScreen';

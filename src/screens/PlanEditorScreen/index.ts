@@ -1,0 +1,1 @@
+export { PlanEditorScreen } from './PlanEditorScreen';

@@ -1,8 +1,10 @@
+import { hasPermission } from '@sorrel/domain';
 import { requirePermission, type RouteTable } from './RouteTable';
 
 export type ScheduleRouteParams = {
   Appointment: { appointmentId: string };
-  Booking: { patientId?: string; date?: string };
+  Booking: { patientId?: string; date?: string; providerUserId?: string };
+  Reschedule: { appointmentId: string };
 };
 
 export const scheduleRoutes: RouteTable<ScheduleRouteParams> = {
@@ -13,5 +15,9 @@ export const scheduleRoutes: RouteTable<ScheduleRouteParams> = {
   Booking: {
     isAllowed: requirePermission('schedule.edit'),
     getComponent: () => require('../../screens/BookingScreen').BookingScreen,
+  },
+  Reschedule: {
+    isAllowed: (membership) => hasPermission(membership, 'schedule.view') && hasPermission(membership, 'schedule.edit'),
+    getComponent: () => require('../../screens/RescheduleScreen').RescheduleScreen,
   },
 };

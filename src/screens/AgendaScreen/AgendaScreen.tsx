@@ -1,11 +1,98 @@
-// SKELETON
+import { useNavigation } from '@react-navigation/native';
+import { getWeekStart } from '@sorrel/domain';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { usePermission } from '../../auth/PracticeContext';
+import { ActionButton } from '../../components/ActionButton';
+import { AppointmentCard } from '../../components/AppointmentCard';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
+import { useBottomInset } from '../../components/useBottomInset';
+import { useMemberNames } from '../../hooks/practices';
+import { useToday } from '../../hooks/time';
+import { AgendaListHeader } from './AgendaListHeader';
+import type { AgendaRow } from './agendaRows';
+import { AgendaToolbar } from './AgendaToolbar';
+import { DateStrip } from './DateStrip';
+import { DayHeading } from './DayHeading';
+import { useStyles } from './styles';
+import { useAgendaData } from './useAgendaData';
+import { useAgendaSelection } from './useAgendaSelection';
 
 export function AgendaScreen() {
+  const { t } = useTranslation(['agenda', 'common']);
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const bottomInset = useBottomInset();
+  const getMemberName = useMemberNames();
+  const canBook = usePermission('schedule.edit');
+  const today = useToday();
+  const selection = useAgendaSelection();
+  const { listQuery, appointmentsByDate, pendingCount } = useAgendaData(selection);
+
+  const { date, period, providerUserId, isPendingFilterOn } = selection;
+  const isTodayListed = period === 'day' ? date === today : getWeekStart(date) === getWeekStart(today);
+  const bookAction = { label: t('book'), onPress: () => navigation.navigate('Booking', { date, providerUserId }) };
+  const emptyState = isPendingFilterOn ? (
+    <EmptyState
+      icon="calendar-check-outline"
+      title={t('empty.pending')}
+      action={{ label: t('showAll'), onPress: selection.togglePendingFilter }}
+    />
+  ) : (
+    <EmptyState icon="calendar-blank-outline" title={t(`empty.${period}`)} action={canBook ? bookAction : undefined} />
+  );
+
+  function renderRow({ item: row }: { item: AgendaRow }) {
+    return 'date' in row ? (
+      <DayHeading date={row.date} isToday={row.date === today} appointmentCount={row.appointmentCount} />
+    ) : (
+      <AppointmentCard appointment={row} providerName={getMemberName(row.providerUserId)} />
+    );
+  }
+
   return (
     <Screen>
-      <TabHeader title="Agenda" />
+      <TabHeader title={t('common:tabs.Agenda')} />
+      <AgendaToolbar
+        date={date}
+        period={isPendingFilterOn ? null : period}
+        onSelectDate={selection.selectDate}
+        onSelectPeriod={selection.selectPeriod}
+        onChangeWeek={selection.changeWeek}
+      />
+      <DateStrip
+        date={date}
+        isDateSelected={period === 'day' && !isPendingFilterOn}
+        appointmentsByDate={appointmentsByDate}
+        onSelectDate={selection.showDay}
+        onChangeWeek={selection.changeWeek}
+      />
+      <QueryList
+        // A new key resets the scroll position.
+        key={isPendingFilterOn ? 'pending' : `${period} ${date}`}
+        query={listQuery}
+        renderItem={renderRow}
+        ListHeaderComponent={<AgendaListHeader selection={selection} pendingCount={pendingCount} />}
+        emptyState={emptyState}
+        hasActionButton
+      />
+      {!isTodayListed && !isPendingFilterOn && (
+        <View style={[styles.todayButton, { bottom: bottomInset }]}>
+          <Button
+            label={t('today')}
+            accessibilityLabel={t('backToToday')}
+            icon="calendar-today"
+            variant="link"
+            isCompact
+            onPress={() => selection.selectDate(today)}
+          />
+        </View>
+      )}
+      {canBook && <ActionButton label={t('newAppointment')} onPress={bookAction.onPress} />}
     </Screen>
   );
 }

@@ -1,0 +1,67 @@
+import { getPatientName, type Patient } from '@sorrel/domain';
+import { useEffect, useState } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ChipGroup } from '../../components/ChipGroup';
+import { FieldFrame } from '../../components/FieldFrame';
+import { PatientPickerSheet } from '../../components/PatientPickerSheet';
+import { SelectField } from '../../components/SelectField';
+import { useProviders } from '../../hooks/appointments';
+import { useMemberNames } from '../../hooks/practices';
+import { useOptionalPatient } from '../../hooks/useOptionalPatient';
+import type { BookingValues } from './bookingSchema';
+
+interface ParticipantFieldsProps extends Pick<UseFormReturn<BookingValues>, 'control' | 'setValue'> {
+  initialProviderId: string | undefined;
+}
+
+/** The patient and the provider. Until the user chooses one, the provider is the patient's own or else the first. */
+export function ParticipantFields({ control, setValue, initialProviderId }: ParticipantFieldsProps) {
+  const { t } = useTranslation(['booking', 'common']);
+  const getMemberName = useMemberNames();
+  const providers = useProviders();
+  const { field: patientField, fieldState: patientState } = useController({ control, name: 'patientId' });
+  const { field: providerField, fieldState: providerState } = useController({ control, name: 'providerUserId' });
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [chosenPatient, setChosenPatient] = useState<Patient>();
+  const [chosenProviderId, setChosenProviderId] = useState(initialProviderId);
+
+  const initialPatient = useOptionalPatient(chosenPatient ? '' : patientField.value);
+  const patient = chosenPatient ?? initialPatient;
+  const preferredProviderId = chosenProviderId ?? patient?.assignedUserId;
+  const providerUserId = (providers.find(({ userId }) => userId === preferredProviderId) ?? providers[0])?.userId ?? '';
+  useEffect(() => setValue('providerUserId', providerUserId), [providerUserId, setValue]);
+
+  function selectPatient(nextPatient: Patient) {
+    setChosenPatient(nextPatient);
+    patientField.onChange(nextPatient.id);
+    setIsPickerOpen(false);
+  }
+
+  return (
+    <>
+      <SelectField
+        label={t('common:patient')}
+        valueLabel={patient ? getPatientName(patient) : undefined}
+        icon="account-search-outline"
+        error={patientState.error && t('patientRequired')}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      <FieldFrame label={t('provider')} error={providerState.error && t('providerRequired')}>
+        <ChipGroup
+          options={providers.map(({ userId }) => ({ value: userId, label: getMemberName(userId) }))}
+          value={providerField.value}
+          onChange={setChosenProviderId}
+        />
+      </FieldFrame>
+      {isPickerOpen && (
+        <PatientPickerSheet
+          title={t('choosePatient')}
+          canAddPatient
+          onSelect={selectPatient}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

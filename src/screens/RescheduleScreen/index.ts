@@ -1,0 +1,1 @@
+export { RescheduleScreen } from './RescheduleScreen';

@@ -1,0 +1,47 @@
+import { createThemedStyles, GUTTER, MIN_TARGET_SIZE, RADIUS, TEXT_VARIANTS } from '../../theme';
+
+export const useStyles = createThemedStyles((colors) => ({
+  pinnedNotices: { gap: 6, paddingHorizontal: GUTTER, paddingVertical: 4 },
+  fields: { gap: 14 },
+  lockedFields: { opacity: 0.6, pointerEvents: 'none' },
+  section: { gap: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+    rowGap: 4,
+  },
+  timer: { fontVariant: ['tabular-nums'] },
+  measurementValues: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 24, rowGap: 8 },
+  shortInput: { minHeight: 48 },
+  // The negative margin keeps the label row at the label's height around a full-size target.
+  dictationButton: {
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
+    marginTop: TEXT_VARIANTS.label.lineHeight + 6 - MIN_TARGET_SIZE,
+    marginBottom: -6,
+    paddingBottom: 5,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+  },
+  dictationOverlay: {
+    position: 'absolute',
+    top: -1,
+    right: -1,
+    bottom: -1,
+    left: -1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: 14,
+    paddingBottom: 10,
+    borderWidth: 1,
+    borderColor: colors.primary,
+    borderRadius: RADIUS.card,
+    pointerEvents: 'none',
+  },
+  clipCard: { paddingVertical: 4, paddingLeft: 6, paddingRight: 4, gap: 4 },
+  clipDetails: { flex: 1, gap: 6, paddingVertical: 6, paddingRight: 8 },
+  playButton: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,1 @@
+export { NoteTemplateFormScreen } from './NoteTemplateFormScreen';

@@ -1,0 +1,1 @@
+export { NoteTemplatesScreen } from './NoteTemplatesScreen';

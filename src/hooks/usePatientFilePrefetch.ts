@@ -1,4 +1,107 @@
-// SKELETON
-export function usePatientFilePrefetch(_isAgendaPainted: boolean) {
-  return;
+import {
+  addCalendarDays,
+  buildConsultationId,
+  getDateRange,
+  getWeekRange,
+  hasPermission,
+  MINUTE_MS,
+  type Appointment,
+  type Instant,
+  type Membership,
+} from '@sorrel/domain';
+import { useEffect, useMemo } from 'react';
+import { buildPastVisitsQuery, buildUpcomingVisitsQuery, buildWeekAppointmentsQuery } from '../api/appointments';
+import { buildConsultationQuery, buildOwnDraftsQuery } from '../api/consultations';
+import {
+  buildFormResponsesQuery,
+  buildHistoryQuery,
+  buildMeasurementsQuery,
+  buildPatientQuery,
+  buildPlansQuery,
+  buildSignedConsultationsQuery,
+  buildTestResultsQuery,
+} from '../api/patientFile';
+import type { RemoteQuery } from '../api/remoteQuery';
+import { usePractice } from '../auth/PracticeContext';
+import { useIsOnline } from '../offline/connectivity';
+import { useClockValue, useToday } from './time';
+import { useCache } from './useCache';
+import { PAGE_SIZE } from './usePagedQuery';
+import { useRemoteQuery } from './useRemoteQuery';
+
+/** A file fetched within this time is not fetched again. */
+const MAX_AGE_MS = 60 * MINUTE_MS;
+/** The interval between passes, each of which fetches what is outdated or failed earlier. */
+const PASS_INTERVAL_MS = 5 * MINUTE_MS;
+
+function listFileQueries(
+  { id, patientId }: Appointment,
+  membership: Membership,
+  todayStart: Instant,
+): RemoteQuery<unknown>[] {
+  const visitQueries = [
+    buildUpcomingVisitsQuery(membership, patientId, todayStart, PAGE_SIZE),
+    buildPastVisitsQuery(membership, patientId, todayStart, PAGE_SIZE),
+  ];
+  if (!hasPermission(membership, 'clinical.view')) return visitQueries;
+  return [
+    ...visitQueries,
+    buildHistoryQuery(patientId),
+    buildMeasurementsQuery(patientId),
+    buildTestResultsQuery(patientId, PAGE_SIZE),
+    buildPlansQuery(patientId, PAGE_SIZE),
+    buildSignedConsultationsQuery(patientId, PAGE_SIZE),
+    buildFormResponsesQuery(patientId, PAGE_SIZE),
+    buildOwnDraftsQuery(membership.userId, 'patientId', patientId),
+    buildConsultationQuery(buildConsultationId(id, membership.userId), patientId),
+  ];
+}
+
+/** Caches the files of the user's own patients for today and tomorrow, one patient at a time in agenda order. */
+export function usePatientFilePrefetch(isAgendaPainted: boolean): void {
+  const {
+    membership,
+    practice: { timezone },
+  } = usePractice();
+  const cache = useCache();
+  const isEnabled = useIsOnline() && isAgendaPainted;
+  const passId = useClockValue((now) => String(Math.floor(now / PASS_INTERVAL_MS)));
+  const today = useToday();
+  const tomorrow = addCalendarDays(today, 1);
+  const todayWeek = useRemoteQuery(buildWeekAppointmentsQuery(membership, getWeekRange(today, timezone)), {
+    isEnabled,
+  }).data;
+  const tomorrowWeek = useRemoteQuery(buildWeekAppointmentsQuery(membership, getWeekRange(tomorrow, timezone)), {
+    isEnabled,
+  }).data;
+  const range = useMemo(() => getDateRange(today, tomorrow, timezone), [today, tomorrow, timezone]);
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    let isCancelled = false;
+    const appointments = [...new Set([...(todayWeek ?? []), ...(tomorrowWeek ?? [])])].filter(
+      ({ providerUserId, state, start }) =>
+        providerUserId === membership.userId && state !== 'cancelled' && start >= range.start && start < range.end,
+    );
+
+    async function fetchFile(appointment: Appointment) {
+      // Rejects for a patient who is out of scope, before any other part of the file is requested.
+      await cache.fetchQuery(buildPatientQuery(appointment.patientId), MAX_AGE_MS);
+      await Promise.all(
+        listFileQueries(appointment, membership, range.start).map((query) => cache.fetchQuery(query, MAX_AGE_MS)),
+      );
+    }
+
+    async function fetchFiles() {
+      for (const appointment of appointments) {
+        // The next pass repeats a failed fetch.
+        if (!isCancelled) await fetchFile(appointment).catch(() => {});
+      }
+    }
+
+    void fetchFiles();
+    return () => {
+      isCancelled = true;
+    };
+  }, [cache, isEnabled, membership, passId, range, todayWeek, tomorrowWeek]);
 }

@@ -1,4 +1,98 @@
 import { defineTranslations } from '../defineTranslations';
 
-// SKELETON
-export const offline = defineTranslations({ en: {}, es: {}, pt: {} });
+export const offline = defineTranslations({
+  en: {
+    banner: {
+      offline: 'Offline',
+      offlineDetail: 'Your work is sent when you reconnect.',
+      unreachable: 'No connection',
+      unreachableDetail: 'Showing what is saved on this phone.',
+      refused: 'Not sent',
+      refusedDetail_one: '{{count}} item needs your attention.',
+      refusedDetail_other: '{{count}} items need your attention.',
+      storage: 'Storage problem',
+      storageDetail: 'Some data isn’t saved on this phone.',
+    },
+    title: 'Unsent items',
+    empty: { title: 'Everything has been sent', message: 'Notes, messages and files wait here while you are offline.' },
+    kinds: { draft: 'Consultation draft', clip: 'Audio clip', message: 'Message', testResult: 'Test result' },
+    states: { waiting: 'Waiting', uploading: 'Uploading', refused: 'Not sent' },
+    otherPractice: 'From another of your practices',
+    unreadable: 'Unreadable item',
+    open: 'Open',
+    copyText: 'Copy text',
+    copied: 'Text copied',
+    discard: {
+      title: 'Discard this item?',
+      message: 'It hasn’t been sent, and it will be deleted from this phone for good.',
+    },
+  },
+  es: {
+    banner: {
+      offline: 'Sin conexión',
+      offlineDetail: 'Tu trabajo se enviará al reconectar.',
+      unreachable: 'Sin respuesta',
+      unreachableDetail: 'Se muestra lo guardado en este teléfono.',
+      refused: 'Sin enviar',
+      refusedDetail_one: '{{count}} elemento necesita tu atención.',
+      refusedDetail_other: '{{count}} elementos necesitan tu atención.',
+      storage: 'Problema de almacenamiento',
+      storageDetail: 'Hay datos sin guardar en este teléfono.',
+    },
+    title: 'Pendientes de envío',
+    empty: {
+      title: 'Todo está enviado',
+      message: 'Las notas, los mensajes y los archivos esperan aquí mientras no tienes conexión.',
+    },
+    kinds: {
+      draft: 'Borrador de consulta',
+      clip: 'Clip de audio',
+      message: 'Mensaje',
+      testResult: 'Resultado de análisis',
+    },
+    states: { waiting: 'En espera', uploading: 'Subiendo', refused: 'Sin enviar' },
+    otherPractice: 'De otra de tus clínicas',
+    unreadable: 'Elemento ilegible',
+    open: 'Abrir',
+    copyText: 'Copiar texto',
+    copied: 'Texto copiado',
+    discard: {
+      title: '¿Descartar este elemento?',
+      message: 'No se ha enviado y se eliminará de este teléfono para siempre.',
+    },
+  },
+  pt: {
+    banner: {
+      offline: 'Off-line',
+      offlineDetail: 'Seu trabalho será enviado ao reconectar.',
+      unreachable: 'Sem conexão',
+      unreachableDetail: 'Mostrando o que está salvo neste celular.',
+      refused: 'Não enviado',
+      refusedDetail_one: '{{count}} item precisa da sua atenção.',
+      refusedDetail_other: '{{count}} itens precisam da sua atenção.',
+      storage: 'Problema de armazenamento',
+      storageDetail: 'Há dados que não estão salvos neste celular.',
+    },
+    title: 'Itens não enviados',
+    empty: {
+      title: 'Tudo foi enviado',
+      message: 'Anotações, mensagens e arquivos aguardam aqui enquanto você está off-line.',
+    },
+    kinds: {
+      draft: 'Rascunho de consulta',
+      clip: 'Clipe de áudio',
+      message: 'Mensagem',
+      testResult: 'Resultado de exame',
+    },
+    states: { waiting: 'Aguardando', uploading: 'Enviando', refused: 'Não enviado' },
+    otherPractice: 'De outro consultório seu',
+    unreadable: 'Item ilegível',
+    open: 'Abrir',
+    copyText: 'Copiar texto',
+    copied: 'Texto copiado',
+    discard: {
+      title: 'Descartar este item?',
+      message: 'Ele não foi enviado e será excluído deste celular para sempre.',
+    },
+  },
+});

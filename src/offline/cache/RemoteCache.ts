@@ -1,5 +1,5 @@
-import { getErrorReason, type AppError } from '@sorrel/domain';
-import { partialMatchKey, QueryClient, queryOptions } from '@tanstack/react-query';
+import { getErrorReason, HOUR_MS, isNetworkError, type AppError } from '@sorrel/domain';
+import { onlineManager, partialMatchKey, QueryClient, queryOptions } from '@tanstack/react-query';
 import type { Backend } from '../../api/backend';
 import type { RemoteQuery, RemoteQueryKey } from '../../api/remoteQuery';
 import { toAppError } from '../../api/runRequest';
@@ -11,11 +11,19 @@ import { shareUnchangedRows } from './shareUnchangedRows';
 export class RemoteCache {
   /** The latest failure to read or write a stored entry. The data in memory is unaffected. */
   readonly storageError = new Observable<AppError | null>(null);
+  /** False from a failed read until the next result, as on a network that is connected but passes no data. */
+  readonly isServerReachable = new Observable(true);
 
   readonly queryClient = new QueryClient({
     defaultOptions: {
       // `runRequest` rejects when offline. The default network mode would pause the request and send it later.
-      queries: { networkMode: 'always', retry: false, refetchOnReconnect: true, structuralSharing: shareUnchangedRows },
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        refetchOnReconnect: true,
+        gcTime: 2 * HOUR_MS,
+        structuralSharing: shareUnchangedRows,
+      },
       mutations: { networkMode: 'always' },
     },
   });
@@ -34,9 +42,10 @@ export class RemoteCache {
       queryFn: async () => {
         await this.restore(query.key);
         try {
-          return this.setData(query.key, await query.fetch(this.backend));
+          return this.receiveData(query.key, await query.fetch(this.backend));
         } catch (error) {
           if (getErrorReason(error) === 'not_allowed') this.evictDenied(query, toAppError(error));
+          if (isNetworkError(error) && onlineManager.isOnline()) this.isServerReachable.set(false);
           throw error;
         }
       },
@@ -47,7 +56,7 @@ export class RemoteCache {
   subscribe<Data>(query: RemoteQuery<Data>): (() => void) | undefined {
     return query.subscribe?.(
       this.backend,
-      (data) => this.setData(query.key, data),
+      (data) => this.receiveData(query.key, data),
       (error) => {
         if (error.reason === 'not_allowed') this.evictDenied(query, error);
       },
@@ -87,6 +96,11 @@ export class RemoteCache {
   close(): void {
     this.isClosed = true;
     this.queryClient.clear();
+  }
+
+  private receiveData<Data>(key: RemoteQueryKey, data: Data): Data {
+    this.isServerReachable.set(true);
+    return this.setData(key, data);
   }
 
   /** Replaces the data with `error` in place, because removing a query does not update the screens that observe it. */

@@ -1,6 +1,44 @@
-// SKELETON
 import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ConfirmationProvider } from '../components/ConfirmationProvider';
+import { Logo } from '../components/Logo';
+import { PortalHost } from '../components/Portal';
+import { useAppLock } from '../hooks/appLock';
+import { LockScreen } from '../screens/LockScreen';
+import { createThemedStyles } from '../theme';
 
+/**
+ * Covers `children` while the app is locked. They stay mounted, so recordings, drafts and navigation continue.
+ * They are also covered while the app is away, because on its return a frame is drawn before the lifecycle event arrives.
+ */
 export function AppLockGate({ children }: PropsWithChildren) {
-  return children;
+  const styles = useStyles();
+  const { status, unlockApp } = useAppLock();
+
+  return (
+    <>
+      <View collapsable={false} aria-hidden={status !== 'unlocked'} style={styles.content}>
+        {children}
+      </View>
+      {status === 'undecided' && (
+        <View style={[StyleSheet.absoluteFill, styles.cover]}>
+          <Logo size={96} />
+        </View>
+      )}
+      {status === 'locked' && (
+        <View style={StyleSheet.absoluteFill}>
+          <PortalHost>
+            <ConfirmationProvider>
+              <LockScreen onUnlock={unlockApp} />
+            </ConfirmationProvider>
+          </PortalHost>
+        </View>
+      )}
+    </>
+  );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { flex: 1 },
+  cover: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.background },
+}));

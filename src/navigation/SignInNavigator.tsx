@@ -1,9 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import type { SignInRouteParams } from './routes/signInRoutes';
 import { useStackOptions } from './useStackOptions';
-
-export type SignInRouteParams = {
-  SignIn: { expiredEmail: string | null };
-};
 
 const Stack = createStackNavigator<SignInRouteParams>();
 
@@ -14,6 +11,11 @@ export function SignInNavigator({ expiredEmail }: SignInRouteParams['SignIn']) {
         name="SignIn"
         initialParams={{ expiredEmail }}
         getComponent={() => require('../screens/SignInScreen').SignInScreen}
+      />
+      <Stack.Screen name="CodeEntry" getComponent={() => require('../screens/CodeEntryScreen').CodeEntryScreen} />
+      <Stack.Screen
+        name="ForgotPassword"
+        getComponent={() => require('../screens/ForgotPasswordScreen').ForgotPasswordScreen}
       />
     </Stack.Navigator>
   );

@@ -1,4 +1,113 @@
 import { defineTranslations } from '../defineTranslations';
 
-// SKELETON
-export const signIn = defineTranslations({ en: {}, es: {}, pt: {} });
+export const signIn = defineTranslations({
+  en: {
+    appName: 'Sorrel',
+    introduction: 'Sign in with the account you use on the computer.',
+    sessionExpired: 'Your session has expired. Sign in again: anything unsent is still on this phone.',
+    email: 'Email',
+    password: 'Password',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+    submit: 'Sign in',
+    requestCode: 'Send me a code',
+    forgotPassword: 'Forgot password?',
+    code: {
+      title: 'Sign in with a code',
+      heading: 'Check your email',
+      message: 'If {{email}} has an account, a six-digit code is on its way. It is valid for {{minuteCount}} minutes.',
+      label: 'Six-digit code',
+      resend: 'Resend code',
+      resendCountdown: 'Resend code in {{secondCount}} s',
+      resent: 'A new code is on its way. The earlier one no longer works.',
+    },
+    reset: {
+      title: 'Reset password',
+      heading: 'Forgot your password?',
+      message: 'We’ll email you a link to choose a new one. It also applies on the computer.',
+      submit: 'Send reset link',
+      sentHeading: 'Check your email',
+      sentMessage: 'If {{email}} has an account, a link to choose a new password is on its way.',
+      backToSignIn: 'Back to sign in',
+    },
+    picker: { heading: 'Choose a practice', message: 'You can switch at any time in Settings.' },
+    noPractice: {
+      heading: 'No practice yet',
+      message:
+        '{{email}} isn’t on any practice’s team. Ask the owner to add you from the computer, and the practice will open here.',
+    },
+  },
+  es: {
+    appName: 'Sorrel',
+    introduction: 'Inicia sesión con la cuenta que usas en el ordenador.',
+    sessionExpired: 'Tu sesión ha caducado. Vuelve a iniciarla: lo que no se envió sigue en este teléfono.',
+    email: 'Correo electrónico',
+    password: 'Contraseña',
+    showPassword: 'Mostrar contraseña',
+    hidePassword: 'Ocultar contraseña',
+    submit: 'Iniciar sesión',
+    requestCode: 'Enviarme un código',
+    forgotPassword: '¿Olvidaste la contraseña?',
+    code: {
+      title: 'Entrar con un código',
+      heading: 'Revisa tu correo',
+      message: 'Si {{email}} tiene una cuenta, recibirás un código de seis dígitos válido por {{minuteCount}} minutos.',
+      label: 'Código de seis dígitos',
+      resend: 'Reenviar código',
+      resendCountdown: 'Reenviar código en {{secondCount}} s',
+      resent: 'Hay un código nuevo en camino. El anterior ya no sirve.',
+    },
+    reset: {
+      title: 'Restablecer contraseña',
+      heading: '¿Olvidaste tu contraseña?',
+      message: 'Te enviaremos un enlace para elegir una nueva. También valdrá en el ordenador.',
+      submit: 'Enviar enlace',
+      sentHeading: 'Revisa tu correo',
+      sentMessage: 'Si {{email}} tiene una cuenta, recibirás un enlace para elegir una contraseña nueva.',
+      backToSignIn: 'Volver al inicio de sesión',
+    },
+    picker: { heading: 'Elige una clínica', message: 'Puedes cambiar cuando quieras en Ajustes.' },
+    noPractice: {
+      heading: 'Aún no tienes clínica',
+      message:
+        '{{email}} no está en el equipo de ninguna clínica. Pide al titular que te añada desde el ordenador y la clínica se abrirá aquí.',
+    },
+  },
+  pt: {
+    appName: 'Sorrel',
+    introduction: 'Entre com a conta que você usa no computador.',
+    sessionExpired: 'Sua sessão expirou. Entre novamente: o que não foi enviado continua neste celular.',
+    email: 'E-mail',
+    password: 'Senha',
+    showPassword: 'Mostrar senha',
+    hidePassword: 'Ocultar senha',
+    submit: 'Entrar',
+    requestCode: 'Receber um código',
+    forgotPassword: 'Esqueceu a senha?',
+    code: {
+      title: 'Entrar com código',
+      heading: 'Confira seu e-mail',
+      message:
+        'Se {{email}} tiver uma conta, você receberá um código de seis dígitos válido por {{minuteCount}} minutos.',
+      label: 'Código de seis dígitos',
+      resend: 'Reenviar código',
+      resendCountdown: 'Reenviar código em {{secondCount}} s',
+      resent: 'Um novo código está a caminho. O anterior não vale mais.',
+    },
+    reset: {
+      title: 'Redefinir senha',
+      heading: 'Esqueceu sua senha?',
+      message: 'Vamos enviar um link para você escolher uma nova. Ela também valerá no computador.',
+      submit: 'Enviar link',
+      sentHeading: 'Confira seu e-mail',
+      sentMessage: 'Se {{email}} tiver uma conta, você receberá um link para escolher uma nova senha.',
+      backToSignIn: 'Voltar para o login',
+    },
+    picker: { heading: 'Escolha um consultório', message: 'Você pode trocar quando quiser em Ajustes.' },
+    noPractice: {
+      heading: 'Nenhum consultório ainda',
+      message:
+        '{{email}} não está na equipe de nenhum consultório. Peça ao responsável para adicionar você pelo computador, e o consultório abrirá aqui.',
+    },
+  },
+});

@@ -1,0 +1,1 @@
+export { CodeEntryScreen } from './CodeEntryScreen';

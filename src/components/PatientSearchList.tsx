@@ -3,6 +3,7 @@ import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePatientCaching, usePatientList } from '../hooks/patients';
+import { useIsOnline } from '../offline/connectivity';
 import { GUTTER } from '../theme';
 import { AppText } from './AppText';
 import { ChipGroup } from './ChipGroup';
@@ -38,6 +39,7 @@ export function PatientSearchList({
   const { t } = useTranslation(['patients', 'common']);
   const formatDemographics = useDemographicsFormatter();
   const cachePatient = usePatientCaching();
+  const isOnline = useIsOnline();
   const [searchText, setSearchText] = useState('');
   const [listFilter, setListFilter] = useState<(typeof LIST_FILTERS)[number]>('active');
   const { isSearch, isCacheOnly, ...query } = usePatientList(searchText, listFilter === 'archived');
@@ -58,7 +60,10 @@ export function PatientSearchList({
   function renderEmptyState() {
     if (isCacheOnly) {
       const key = isSearch ? 'search.noCachedMatch' : 'common:notCached';
-      return <EmptyState icon="cloud-off-outline" title={t(`${key}.title`)} message={t(`${key}.message`)} />;
+      const action = isOnline ? { label: t('common:actions.retry'), onPress: query.refetch } : undefined;
+      return (
+        <EmptyState icon="cloud-off-outline" title={t(`${key}.title`)} message={t(`${key}.message`)} action={action} />
+      );
     }
     if (isSearch) {
       return <EmptyState icon="magnify" title={t('search.noMatch.title')} message={t('search.noMatch.message')} />;

@@ -9,6 +9,7 @@ import {
 } from '@sorrel/domain';
 import pTimeout from 'p-timeout';
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useDebounce } from 'use-debounce';
 import { buildPatientQuery, PATIENT_KEY } from '../api/patientFile';
 import { buildPatientListQuery, buildPatientSearchQuery, PATIENT_LIST_KEY } from '../api/patients';
 import type { Page } from '../api/remoteQuery';
@@ -17,11 +18,13 @@ import { useIsOnline } from '../offline/connectivity';
 import { useCache } from './useCache';
 import { PAGE_SIZE, usePagedQuery, type PagedQueryState } from './usePagedQuery';
 
+/** On a weak connection a request fails only at its timeout, so cached matches are shown after this delay. */
+const CACHED_SEARCH_DELAY_MS = 2_000;
 const DUPLICATE_SEARCH_TIMEOUT_MS = 5_000;
 
 interface PatientListState extends PagedQueryState<Patient> {
   isSearch: boolean;
-  /** True when the server cannot be reached, so `data` contains only cached patients. */
+  /** True when the server is unreachable or slow, so `data` contains only cached patients. */
   isCacheOnly: boolean;
 }
 
@@ -104,7 +107,9 @@ export function usePatientList(searchText: string, isArchived: boolean): Patient
       ? buildPatientSearchQuery(membership, terms, rowLimit)
       : buildPatientListQuery(membership, isArchived, rowLimit),
   );
-  const isCacheOnly = !useIsOnline() || isNetworkError(query.error);
+  const isSearchPending = isSearch && !query.data && !query.error;
+  const [wasSearchPending] = useDebounce(isSearchPending, CACHED_SEARCH_DELAY_MS);
+  const isCacheOnly = !useIsOnline() || isNetworkError(query.error) || (isSearchPending && wasSearchPending);
   const cachedPatients = useCachedPatients(isCacheOnly);
   useCachedFileRevalidation(isSearch || isCacheOnly ? undefined : query.data, query.hasMore, isArchived);
 

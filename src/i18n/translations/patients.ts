@@ -18,7 +18,7 @@ export const patients = defineTranslations({
       placeholder: 'Name or end of phone',
       clear: 'Clear search',
       manyMatches: 'Many patients match. Type more of the name to narrow the list.',
-      cachedOnly: 'No connection. Showing only the patients saved on this phone.',
+      cachedOnly: 'Weak or no connection. Showing only the patients saved on this phone.',
       noMatch: { title: 'No patient matches', message: 'Try the start of a name or the last digits of a phone.' },
       noCachedMatch: { title: 'No match on this phone', message: 'Connect to search all of your patients.' },
     },
@@ -61,7 +61,7 @@ export const patients = defineTranslations({
       placeholder: 'Nombre o final del teléfono',
       clear: 'Borrar la búsqueda',
       manyMatches: 'Hay muchas coincidencias. Escribe más letras del nombre para acotar la lista.',
-      cachedOnly: 'Sin conexión. Solo se muestran los pacientes guardados en este teléfono.',
+      cachedOnly: 'Conexión débil o nula. Solo se muestran los pacientes guardados en este teléfono.',
       noMatch: {
         title: 'Ningún paciente coincide',
         message: 'Prueba con el principio de un nombre o las últimas cifras de un teléfono.',
@@ -111,7 +111,7 @@ export const patients = defineTranslations({
       placeholder: 'Nome ou final do telefone',
       clear: 'Limpar a busca',
       manyMatches: 'Há muitos resultados. Digite mais letras do nome para reduzir a lista.',
-      cachedOnly: 'Sem conexão. Mostrando apenas os pacientes salvos neste celular.',
+      cachedOnly: 'Conexão fraca ou ausente. Mostrando apenas os pacientes salvos neste celular.',
       noMatch: {
         title: 'Nenhum paciente encontrado',
         message: 'Tente o começo de um nome ou os últimos dígitos de um telefone.',

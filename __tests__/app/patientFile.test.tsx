@@ -1,0 +1,219 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createFakeClock } from '../../dev/fakes/createFakeClock';
+import { createDocument, firestore, listDocuments, readDocument } from '../support/admin';
+import { createSyncedPractice } from '../support/createSyncedPractice';
+import { renderPatientFile, selectMenuOption } from '../support/patientScreens';
+import { fillField, findField, pickDateTime, pressButton, selectOption, selectTab } from '../support/userActions';
+import { waitUntil } from '../support/waitUntil';
+
+const PLAN = { title: 'Mediterranean', goals: 'Lose 3 kg', content: 'Oats', startDate: '2026-11-02', state: 'active' };
+
+/** Opens, on 8 January 2027, the file of a woman of 41 who has one measurement and one plan. */
+async function openPatientFile(patientFields = {}) {
+  const practice = await createSyncedPractice();
+  const { id: patientId } = await practice.createPatient(patientFields);
+  const takenAt = practice.toTimestamp('2026-12-11T10:00');
+  await createDocument('measurements', { patientId, takenAt, weightKg: 70, heightCm: 164 });
+  const plan = await createDocument('plans', { ...PLAN, patientId });
+  const app = await renderPatientFile(practice.owner, { clock: createFakeClock(Date.UTC(2027, 0, 8, 12)) });
+  return { ...practice, app, patientId, planPath: `plans/${plan.id}`, historyPath: `medicalHistories/${patientId}` };
+}
+
+async function openPlan() {
+  await selectTab('Plans');
+  await pressButton(/Mediterranean/);
+  await screen.findByText('Oats');
+}
+
+async function openNewPlan() {
+  await selectTab('Plans');
+  await pressButton('New plan');
+}
+
+test('calls and emails the patient from the header', async () => {
+  const { app } = await openPatientFile({ phone: '+1 (202) 555-0142', email: 'lucia@example.com' });
+
+  await pressButton('Call');
+  await selectMenuOption('Send email');
+
+  expect(app.device.links.openedUrls).toEqual(['tel:+12025550142', 'mailto:lucia@example.com']);
+});
+
+describe('history', () => {
+  test('shows an edited section with its author and time, and the others as not recorded', async () => {
+    await openPatientFile();
+
+    await pressButton('Edit allergies');
+    await fillField('Allergies', 'Peanuts');
+    await pressButton('Save');
+
+    expect(await screen.findByText(/^Irene Castro · \d+ \w+ \d{4}, \d\d:\d\d$/)).toBeOnTheScreen();
+    expect(screen.getByText('Peanuts')).toBeOnTheScreen();
+    expect(screen.getAllByText('Not recorded')).toHaveLength(3);
+  });
+
+  test('overwrites nothing when a colleague edits the same section, and can keep both texts', async () => {
+    const { createMember, patientId, historyPath } = await openPatientFile();
+    const colleague = await createMember('owner');
+    await pressButton('Edit allergies');
+    await fillField('Allergies', 'Peanuts');
+    const edit = { section: 'allergies', text: 'Shellfish', baseRevision: 0 };
+    await colleague.api.updateHistorySection({ patientId, edit });
+    await screen.findByText('Shellfish', { hidden: true });
+
+    await pressButton('Save');
+    await screen.findByText('Changed while you were editing');
+    expect((await readDocument(historyPath)).sections.allergies).toBe('Shellfish');
+    await pressButton('Keep both');
+
+    await screen.findByText('Conditions');
+    expect((await readDocument(historyPath)).sections.allergies).toBe('Shellfish\n\nPeanuts');
+  });
+
+  test('keeps the typed text when the save fails, and asks before discarding it', async () => {
+    const { app } = await openPatientFile();
+    await pressButton('Edit habits');
+    await fillField('Habits', 'Walks daily');
+    app.setOnline(false);
+
+    await pressButton('Save');
+    await screen.findByText(/This needs a connection/);
+    await pressButton('Back');
+    await pressButton('Keep editing');
+
+    expect(await findField('Habits')).toHaveDisplayValue('Walks daily');
+  });
+
+  test('stores the Pregnant switch', async () => {
+    const { historyPath } = await openPatientFile();
+
+    fireEvent(await screen.findByLabelText('Pregnant'), 'valueChange', true);
+
+    await waitUntil(async () => expect(await readDocument(historyPath)).toMatchObject({ pregnant: true }));
+    expect(screen.getByLabelText('Pregnant')).toBeChecked();
+  });
+});
+
+describe('plans', () => {
+  test('creates a plan and shows it', async () => {
+    const { patientId } = await openPatientFile();
+    await openNewPlan();
+
+    await fillField('Title', 'More fiber');
+    await pickDateTime('Start date', '2027-02-01');
+    await fillField('Meals and guidance', 'Legumes twice a week');
+    await pressButton('Save');
+
+    await screen.findByRole('heading', { name: 'More fiber' });
+    expect(await listDocuments('plans', { patientId, title: 'More fiber' })).toMatchObject([
+      { content: 'Legumes twice a week', startDate: '2027-02-01', state: 'active' },
+    ]);
+  });
+
+  test.each([
+    ['Keep both', { goals: 'Sleep 8 hours\n\nLose 5 kg', startDate: '2026-11-02' }],
+    ['Keep saved version', { goals: 'Sleep 8 hours', startDate: '2026-12-01' }],
+  ])('resolves a concurrent edit with "%s"', async (choice, expectedFields) => {
+    const { planPath } = await openPatientFile();
+    await openPlan();
+    await pressButton('Edit');
+    await fillField('Goals', 'Lose 5 kg');
+    await firestore.doc(planPath).update({ goals: 'Sleep 8 hours', startDate: '2026-12-01' });
+
+    await pressButton('Save');
+    await pressButton(choice);
+
+    await screen.findByRole('button', { name: 'PDF' });
+    expect(await readDocument(planPath)).toMatchObject({ ...PLAN, ...expectedFields });
+  });
+
+  test('archives a plan', async () => {
+    const { planPath } = await openPatientFile();
+    await openPlan();
+
+    await selectMenuOption('Archive plan');
+    await pressButton('Archive');
+
+    await screen.findByText('Archived');
+    expect(await readDocument(planPath)).toMatchObject({ state: 'archived' });
+  });
+
+  test('duplicates a plan as a new one that starts today, leaving the original unchanged', async () => {
+    const { patientId, planPath } = await openPatientFile();
+    await openPlan();
+
+    await selectMenuOption('Duplicate');
+    await pressButton('Save');
+
+    await screen.findByRole('heading', { name: 'Mediterranean (copy)' });
+    expect(await readDocument(planPath)).toMatchObject(PLAN);
+    expect(await listDocuments('plans', { patientId, startDate: '2027-01-08' })).toMatchObject([
+      { goals: 'Lose 3 kg', content: 'Oats' },
+    ]);
+  });
+});
+
+describe('energy estimate', () => {
+  // 10 × 70 + 6.25 × 164 − 5 × 41 − 161 = 1359, and 1359 × 1.55 = 2106.45.
+  test('names its formula and the dates of its inputs', async () => {
+    await openPatientFile();
+
+    await openNewPlan();
+
+    expect(await screen.findByText('1,359 kcal/day')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Mifflin-St Jeor, from 70 kg (11 Dec 2026), 164 cm (11 Dec 2026) and age 41.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('is inserted after the typed goals, replacing an earlier insertion', async () => {
+    await openPatientFile();
+    await openNewPlan();
+    await fillField('Goals', 'Lose 3 kg');
+
+    for (const activityLevel of ['Sedentary × 1.2', 'Moderately active × 1.55']) {
+      await pressButton(/Activity level/);
+      await selectOption(activityLevel);
+      await pressButton('Insert into goals');
+    }
+
+    expect((await findField('Goals')).props.value).toBe(
+      'Lose 3 kg\nEstimated energy need: 2,106 kcal/day (Mifflin-St Jeor × 1.55)',
+    );
+  });
+
+  test('disappears when the patient is marked pregnant', async () => {
+    const { owner, patientId } = await openPatientFile();
+    await openNewPlan();
+    const estimate = await screen.findByText('Energy estimate');
+
+    await owner.api.updateHistorySection({ patientId, pregnant: true });
+
+    await waitFor(() => expect(estimate).not.toBeOnTheScreen());
+  });
+});
+
+describe('allergy notice', () => {
+  test('changes from "none recorded" to the allergies when they are recorded', async () => {
+    const { historyPath } = await openPatientFile();
+    await openNewPlan();
+    await screen.findByText('No allergies recorded');
+
+    await firestore.doc(historyPath).set({ sections: { allergies: 'peanuts\nshellfish' } });
+
+    expect(await screen.findByText('Allergies: peanuts · shellfish')).toBeOnTheScreen();
+  });
+
+  test('says "not loaded" when the history is not cached', async () => {
+    const { app, createPatient } = await openPatientFile();
+    await createPatient({ firstName: 'Tom' });
+    await pressButton('Back');
+    await screen.findByText('Tom Fernández');
+    app.setOnline(false);
+
+    await pressButton('Tom Fernández');
+    await openNewPlan();
+
+    expect(await screen.findByText('Allergies not loaded. Ask the patient.')).toBeOnTheScreen();
+  });
+});

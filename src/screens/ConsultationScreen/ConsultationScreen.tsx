@@ -52,12 +52,10 @@ export function ConsultationScreen({ route }: ScreenProps<'Consultation'>) {
     return (
       <Screen>
         <EditorView
-          identity={{
-            practiceId,
-            consultationId,
-            patientId,
-            appointmentId: consultation?.appointmentId ?? appointmentId,
-          }}
+          practiceId={practiceId}
+          consultationId={consultationId}
+          patientId={patientId}
+          appointmentId={consultation?.appointmentId ?? appointmentId}
           serverDraft={consultation}
           patientName={patientName}
           onSigned={() => setHasSignedOff(true)}

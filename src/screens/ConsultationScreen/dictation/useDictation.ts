@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useDependencies } from '../../../dependencies/DependenciesContext';
 import { useLocale } from '../../../i18n/LocaleProvider';
 import { Observable } from '../../../offline/Observable';
@@ -47,38 +47,40 @@ export function useDictation<Field>(target: DictationTarget<Field>): FieldDictat
     [lifecycle, stopDictation],
   );
 
-  function handleError(error: DictationError) {
-    setActiveField(null);
-    targetRef.current.onError(error);
-  }
+  return useMemo(() => {
+    function handleError(error: DictationError) {
+      setActiveField(null);
+      targetRef.current.onError(error);
+    }
 
-  async function startDictation(field: Field) {
-    target.onError(null);
-    const pendingStop = stopDictation();
-    const stopCount = stopCountRef.current;
-    const [answer] = await Promise.all([permissions.request('dictation'), pendingStop, player.stop()]);
-    // The user left, or chose another field, while the permission dialog was open.
-    if (stopCount !== stopCountRef.current) return;
-    if (answer === 'denied') return handleError('permission_denied');
+    async function startDictation(field: Field) {
+      targetRef.current.onError(null);
+      const pendingStop = stopDictation();
+      const stopCount = stopCountRef.current;
+      const [answer] = await Promise.all([permissions.request('dictation'), pendingStop, player.stop()]);
+      // The user left, or chose another field, while the permission dialog was open.
+      if (stopCount !== stopCountRef.current) return;
+      if (answer === 'denied') return handleError('permission_denied');
 
-    setActiveField(field);
-    await dictation.start(languageTag, {
-      onPartial(text) {
-        partialText.set(text);
-        targetRef.current.onPartial?.(field, text);
-      },
-      onSegment(text) {
-        partialText.set('');
-        targetRef.current.onSegment(field, text);
-      },
-      onError: handleError,
-    });
-  }
+      setActiveField(field);
+      await dictation.start(languageTag, {
+        onPartial(text) {
+          partialText.set(text);
+          targetRef.current.onPartial?.(field, text);
+        },
+        onSegment(text) {
+          partialText.set('');
+          targetRef.current.onSegment(field, text);
+        },
+        onError: handleError,
+      });
+    }
 
-  return {
-    activeField,
-    partialText,
-    startDictation: (field) => startDictation(field).catch(() => handleError('failed')),
-    stopDictation,
-  };
+    return {
+      activeField,
+      partialText,
+      startDictation: (field) => startDictation(field).catch(() => handleError('failed')),
+      stopDictation,
+    };
+  }, [activeField, dictation, languageTag, partialText, permissions, player, stopDictation]);
 }

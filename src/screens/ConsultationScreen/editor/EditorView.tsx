@@ -3,10 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AllergyNotice } from '../../../components/AllergyNotice';
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { MeasurementFields } from '../../../components/MeasurementFields';
 import type { SheetOption } from '../../../components/OptionSheet';
 import { OverflowMenu } from '../../../components/OverflowMenu';
 import { ScreenContent } from '../../../components/ScreenContent';
@@ -20,7 +18,7 @@ import { MicrophoneNotice, type MicrophoneError } from '../dictation/MicrophoneN
 import { useDictation } from '../dictation/useDictation';
 import { useStyles } from '../styles';
 import { ConflictNotice } from './ConflictNotice';
-import { NoteField } from './NoteField';
+import { DraftFormFields } from './DraftFormFields';
 import { RecordingTimer } from './RecordingTimer';
 import { SaveFailureNotice } from './SaveFailureNotice';
 import { SaveStatus } from './SaveStatus';
@@ -28,15 +26,14 @@ import { TemplateSheet } from './TemplateSheet';
 import { useDraftCompletion } from './useDraftCompletion';
 import { useDraftForm } from './useDraftForm';
 
-interface EditorViewProps {
-  identity: DraftIdentity;
+interface EditorViewProps extends DraftIdentity {
   /** Null when the server has no draft, and undefined while that is unknown. */
   serverDraft: Consultation | null | undefined;
   patientName: string;
   onSigned(): void;
 }
 
-export function EditorView({ identity, serverDraft, patientName, onSigned }: EditorViewProps) {
+export function EditorView({ serverDraft, patientName, onSigned, ...identity }: EditorViewProps) {
   const { consultationId, patientId } = identity;
   const { t } = useTranslation(['consultation', 'templates']);
   const styles = useStyles();
@@ -74,7 +71,6 @@ export function EditorView({ identity, serverDraft, patientName, onSigned }: Edi
     { title: t('templates:use'), icon: 'text-box-plus-outline', onPress: openTemplateSheet },
     { title: t('discard.action'), icon: 'trash-can-outline', color: 'danger', onPress: requestDiscard },
   ];
-  const fieldProps = { control: form.control, dictation, canDictate: !isRecording };
 
   const footer = (
     <>
@@ -122,16 +118,7 @@ export function EditorView({ identity, serverDraft, patientName, onSigned }: Edi
               onPress={openTemplateSheet}
             />
           )}
-          <NoteField name="reason" {...fieldProps} />
-          <NoteField name="notes" {...fieldProps} />
-          <View style={styles.section}>
-            <AppText role="heading" variant="bodyStrong">
-              {t('newMeasurements')}
-            </AppText>
-            <MeasurementFields control={form.control} setFocus={form.setFocus} patientId={patientId} />
-          </View>
-          <NoteField name="assessment" {...fieldProps} />
-          <NoteField name="planChanges" {...fieldProps} />
+          <DraftFormFields form={form} patientId={patientId} dictation={dictation} canDictate={!isRecording} />
           <ClipList
             consultationId={consultationId}
             consultation={serverDraft}

@@ -27,8 +27,10 @@ export function UnsentTextNotice({ consultation, onUseAsAddendum }: UnsentTextNo
   if (!unsentFields) return null;
 
   const signedFields = getDraftFields(consultation);
-  const unsentText = DRAFT_FIELDS.filter((field) => unsentFields[field] !== signedFields[field])
-    .map((field) => `${labels[field]}: ${unsentFields[field] || t('common:conflict.blank')}`)
+  const unsentText = DRAFT_FIELDS.filter(
+    (field) => unsentFields[field].trim() !== '' && unsentFields[field] !== signedFields[field],
+  )
+    .map((field) => `${labels[field]}: ${unsentFields[field]}`)
     .join('\n\n');
   if (unsentText === '') return null;
 

@@ -119,21 +119,35 @@ describe('createPlanPdf', () => {
     expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);
   });
 
-  test('substitutes or omits each character that has no glyph', async () => {
-    const expectedTextByInput = {
-      'Lunch\t200 g': 'Lunch 200 g',
-      '🥦 Broccoli 👩🏽‍🍳🇧🇷❤️': 'Broccoli',
-      '1️⃣ Salt ≤ 5 g, water ≥ 2 L': '1) Salt <= 5 g, water >= 2 L',
-      '✅ Oats ❌ Sugar ⚠️ Nuts': '(OK) Oats (X) Sugar (!) Nuts',
-      'Eggs 2🥚3 days': 'Eggs 2 3 days',
-      'Rice → quinoa': 'Rice -> quinoa',
-      '\uF0B7\tCafe\u0301\u0000': '• Café',
-      '𝐃𝐢𝐧𝐧𝐞𝐫 豆腐': 'Dinner ??',
-    };
+  test('prints symbols and emoji as typed, in the title and the content', async () => {
+    const title = 'Summer 🥗 ≤ 1800 kcal';
+    const content = ['Salt ≤ 5 g, water ≥ 2 L', 'Rice → quinoa', '✅ Oats ❌ Sugar', '🥦 Broccoli 👍🏽 from 🇧🇷'].join(
+      '\n',
+    );
 
-    const { text } = await renderPlan({ content: Object.keys(expectedTextByInput).join('\r\n') });
+    const { text } = await renderPlan({ title, content });
 
-    expect(text).toContain(Object.values(expectedTextByInput).join('\n'));
+    expect(text).toContain(title);
+    expect(text).toContain(content);
+  });
+
+  test('wraps text that mixes fonts within the margins', async () => {
+    const { pages, text } = await renderPlan({ content: 'Oats 🥣🥣 → yogurt ≥ 2%. '.repeat(40) });
+
+    expect(text.match(/🥣/gu)).toHaveLength(80);
+    expect(pages[0].maxTextX).toBeLessThanOrEqual(Math.ceil(CONTENT_RIGHT));
+  });
+
+  test('prints pasted tabs, bullets, line endings and decomposed accents as clean text', async () => {
+    const { text } = await renderPlan({ content: 'Lunch\t200 g\r\n\uF0B7\tCafe\u0301\u0000' });
+
+    expect(text).toContain('Lunch 200 g\n• Café');
+  });
+
+  test('prints a replacement character for each character that no font has', async () => {
+    const { text } = await renderPlan({ content: 'Dinner 豆腐' });
+
+    expect(text).toContain('Dinner \uFFFD\uFFFD');
   });
 
   test('omits a blank section and adds no page for blank lines', async () => {

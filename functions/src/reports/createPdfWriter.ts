@@ -1,5 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
+import { normalizeText, truncateLine, wrapParagraph } from './layoutText';
+import { loadFonts } from './pdfFonts';
 import {
   COLORS,
   CONTENT_BOTTOM,
@@ -11,27 +12,29 @@ import {
   TEXT_STYLES,
   type TextStyleName,
 } from './pdfTheme';
-import { toPrintableText } from './toPrintableText';
+import { splitFontRuns } from './splitFontRuns';
 
 const HEADING_MARGIN_TOP = 22;
 const HEADING_MARGIN_BOTTOM = 8;
 const HEADING_HEIGHT = 18;
+// Noto Sans metrics, as multiples of the font size. Every font is set on this baseline and line height.
+const ASCENT_RATIO = 1.069;
+const LINE_HEIGHT_RATIO = 1.362;
+/** The fraction of a line's unused width that precedes its text. */
+const ALIGNMENT_RATIOS = { left: 0, center: 0.5, right: 1 };
 
 /** By default, text starts at the left margin and the current `y`, and wraps at the right margin. */
-interface TextOptions extends PDFKit.Mixins.TextOptions {
+interface TextOptions {
   x?: number;
   y?: number;
+  width?: number;
+  align?: keyof typeof ALIGNMENT_RATIOS;
+  lineGap?: number;
 }
 
 /** Returns an A4 document and the drawing operations that apply the theme to it. */
 export async function createPdfWriter(title: string, languageTag: string) {
-  const [{ default: PdfDocument }, { create: createFont }] = await Promise.all([import('pdfkit'), import('fontkit')]);
-  const regularFontPath = require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf');
-  const semiBoldFontPath = require.resolve('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf');
-  const regularFont = createFont(await readFile(regularFontPath));
-  if (!('hasGlyphForCodePoint' in regularFont)) throw new Error(`${regularFontPath} is a font collection, not a font`);
-  const hasGlyph = (character: string) => regularFont.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
-
+  const [{ default: PdfDocument }, fonts] = await Promise.all([import('pdfkit'), loadFonts()]);
   const document = new PdfDocument({
     size: [PAGE_WIDTH, PAGE_HEIGHT],
     margins: MARGINS,
@@ -39,32 +42,52 @@ export async function createPdfWriter(title: string, languageTag: string) {
     lang: languageTag,
     info: { Title: title, Creator: 'Sorrel' },
   });
-  document.registerFont('regular', regularFontPath).registerFont('semiBold', semiBoldFontPath);
-
-  function applyStyle(styleName: TextStyleName): PDFKit.PDFDocument {
-    const { font, size, color } = TEXT_STYLES[styleName];
-    return document.font(font).fontSize(size).fillColor(color);
-  }
 
   function measureTextWidth(text: string, styleName: TextStyleName): number {
-    return applyStyle(styleName).widthOfString(toPrintableText(text, hasGlyph));
+    const { font, size } = TEXT_STYLES[styleName];
+    return splitFontRuns(text, font, fonts).reduce(
+      (width, run) => width + document.font(run.font.path, size).widthOfString(run.text),
+      0,
+    );
+  }
+
+  /** Draws `line` without wrapping or adding a page, and moves `document.y` below it. */
+  function drawLine(line: string, styleName: TextStyleName, options: Required<TextOptions>): void {
+    const { x, y, width, align, lineGap } = options;
+    const { font, size, color } = TEXT_STYLES[styleName];
+    document.fillColor(color);
+    document.x = x + (width - measureTextWidth(line, styleName)) * ALIGNMENT_RATIOS[align];
+    document.y = y + size * ASCENT_RATIO;
+    for (const run of splitFontRuns(line, font, fonts)) {
+      document.font(run.font.path, size).text(run.text, { lineBreak: false, baseline: 'alphabetic' });
+    }
+    document.y = y + size * LINE_HEIGHT_RATIO + lineGap;
+  }
+
+  function applyDefaults({ x = CONTENT_LEFT, ...options }: TextOptions): Required<TextOptions> {
+    return { x, y: document.y, width: CONTENT_RIGHT - x, align: 'left', lineGap: 0, ...options };
   }
 
   /** Wraps `text` across lines and pages, and moves `document.y` below it. */
   function drawText(text: string, styleName: TextStyleName, options: TextOptions = {}): void {
-    const { x = CONTENT_LEFT, y = document.y, ...layoutOptions } = options;
-    // PDFKit does not advance `document.y` for an empty string.
-    const printableText = toPrintableText(text, hasGlyph).trim() || ' ';
-    applyStyle(styleName).text(printableText, x, y, { width: CONTENT_RIGHT - x, ...layoutOptions });
+    const layout = applyDefaults(options);
+    const lines = normalizeText(text)
+      .trim()
+      .split('\n')
+      .flatMap((paragraph) => wrapParagraph(paragraph, layout.width, (part) => measureTextWidth(part, styleName)));
+    document.y = layout.y;
+    for (const line of lines) {
+      if (!canFitHeight(TEXT_STYLES[styleName].size * LINE_HEIGHT_RATIO)) document.addPage();
+      drawLine(line, styleName, { ...layout, y: document.y });
+    }
   }
 
   /** Truncates `text` to one line with an ellipsis. Adds no page, so it can draw in the margins. */
   function drawSingleLine(text: string, styleName: TextStyleName, options: TextOptions): void {
-    drawText(text.replace(/\s+/g, ' '), styleName, {
-      height: TEXT_STYLES[styleName].size * 2,
-      ellipsis: true,
-      ...options,
-    });
+    const layout = applyDefaults(options);
+    const fullLine = normalizeText(text).replace(/\s+/g, ' ').trim();
+    const line = truncateLine(fullLine, layout.width, (part) => measureTextWidth(part, styleName));
+    drawLine(line, styleName, layout);
   }
 
   function drawDivider(y: number, left: number = CONTENT_LEFT): void {

@@ -1,4 +1,5 @@
 import type { PdfWriter } from './createPdfWriter';
+import { normalizeText } from './layoutText';
 import { CONTENT_LEFT } from './pdfTheme';
 
 const LINE_GAP = 2;
@@ -27,7 +28,9 @@ export function drawTextSection(writer: PdfWriter, heading: string, text: string
   if (!text.trim()) return;
   writer.drawHeading(heading, 2 * LINE_HEIGHT);
 
-  for (const paragraph of text.trimEnd().split(/\n\s*\n/)) {
+  for (const paragraph of normalizeText(text)
+    .trimEnd()
+    .split(/\n\s*\n/)) {
     // The first line of a paragraph is often a subheading, so it is not left alone at the bottom of a page.
     if (!writer.canFitHeight(2 * LINE_HEIGHT)) writer.document.addPage();
     for (const line of paragraph.split('\n')) drawSourceLine(writer, line);

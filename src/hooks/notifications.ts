@@ -24,9 +24,12 @@ export function useUnreadEventCount(): number {
   return useUnreadEvents().length;
 }
 
-/** Returns a function that marks every event read, including those that the inbox has not loaded. */
+/** Returns a function that marks every event read, loaded or not, and removes the displayed notifications. */
 export function useMarkAllEventsRead(): () => Promise<void> {
-  const { backend } = useDependencies();
+  const { backend, device } = useDependencies();
   const { userId } = useSession();
-  return useCallback(() => markAllEventsRead(backend, userId), [backend, userId]);
+  return useCallback(async () => {
+    await markAllEventsRead(backend, userId);
+    await device.notifier.cancelAll();
+  }, [backend, device, userId]);
 }

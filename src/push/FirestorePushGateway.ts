@@ -64,8 +64,8 @@ export class FirestorePushGateway implements PushGateway {
     await this.localTasks.run(async () => {
       if (isCancelled()) return;
       if (!isStored) await writePushState(this.storage, { ...registration, displayedIds: [] });
-      await this.device.backgroundTasks.schedule(this.runBackgroundFetch);
       this.startListener(registration);
+      await this.device.backgroundTasks.schedule(this.runBackgroundFetch);
     });
   }
 

@@ -7,8 +7,8 @@ export const useStyles = createThemedStyles((colors) => ({
   answersCard: { gap: 12 },
   question: { gap: 2 },
   list: { gap: 2 },
-  listOfLists: { gap: 14 },
-  indentedList: { gap: 8, marginTop: 4, paddingLeft: 12, borderLeftWidth: 2, borderLeftColor: colors.divider },
+  listOfLists: { gap: 16 },
+  indentedList: { gap: 8, marginTop: 4, paddingLeft: 12, borderLeftWidth: 1, borderLeftColor: colors.textSecondary },
   listItem: { flexDirection: 'row', gap: 8 },
   blankAnswer: { fontStyle: 'italic' },
 }));

@@ -38,17 +38,19 @@ export const EventCard = memo(function EventCard({ event, timeText, onPress }: E
     <Card onPress={() => onPress(event)} style={styles.card}>
       <View style={[styles.iconCircle, !event.read && styles.unreadIconCircle]}>
         <Icon name={KIND_ICONS[event.kind]} color={color} />
+        {!event.read && <View role="img" aria-label={t('unread')} style={styles.unreadMark} />}
       </View>
       <View style={styles.cardText}>
         <View style={styles.kindRow}>
-          <AppText variant={event.read ? 'secondary' : 'label'} color={color}>
+          <AppText variant={event.read ? 'secondary' : 'label'} color={color} style={styles.kind}>
             {t(`kinds.${event.kind}`)}
           </AppText>
-          <AppText variant="caption">{timeText}</AppText>
+          <AppText variant="caption" maxFontSizeMultiplier={1.3}>
+            {timeText}
+          </AppText>
         </View>
         {membership ? <Summary event={event} membership={membership} /> : <UnavailableTarget />}
       </View>
-      {!event.read && <View role="img" aria-label={t('unread')} style={styles.unreadMark} />}
     </Card>
   );
 });

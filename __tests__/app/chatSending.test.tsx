@@ -27,10 +27,16 @@ function waitForEmptyOutbox(app) {
   );
 }
 
-async function attachFile(app, originalName, bytes) {
+async function pickFile(app, originalName, bytes) {
   app.device.filePicker.setNextFile({ originalName, bytes, mimeType: 'application/octet-stream' });
   await pressButton('Attach a photo or file');
   await pressButton('Choose a file');
+  await screen.findByRole('heading', { name: 'Send to Lucía Fernández' });
+}
+
+async function attachFile(app, originalName, bytes) {
+  await pickFile(app, originalName, bytes);
+  await pressButton('Send');
 }
 
 describe('sending text', () => {
@@ -169,6 +175,16 @@ describe('attachments', () => {
     await findOwnMessage('Photo', 'Sent');
 
     expect(await listStoredMessages(conversation)).toMatchObject([{ kind: 'image' }]);
+  });
+
+  test('closing the preview sends nothing and removes the picked copy', async () => {
+    const { app } = await renderEmptyConversation();
+    await pickFile(app, 'Lunch.png', PNG_BYTES);
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+    expect(app.device.files.entries.size).toBe(0);
   });
 
   test('discarding an uploaded attachment removes the media and the local file', async () => {

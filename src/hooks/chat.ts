@@ -12,17 +12,22 @@ import { PAGE_SIZE, usePagedQuery, type PagedQueryState } from './usePagedQuery'
 import { useRemoteQuery } from './useRemoteQuery';
 
 /** Returns the first page of conversations. Makes no request without the `chat` permission. */
-export function useRecentConversations(): Conversation[] | undefined {
+export function useRecentConversations() {
   const query = buildConversationsQuery(usePractice().membership, PAGE_SIZE, 'firstPage');
-  return useRemoteQuery(query, { isEnabled: usePermission('chat') }).data?.rows;
+  return useRemoteQuery(query, { isEnabled: usePermission('chat') });
 }
 
-/** Starts from the page that the tab badge has loaded, so the first open needs no connection. */
+/** The first page is the tab badge's: it is live from launch, so it is current even if this list first opens offline. */
 export function useConversations(): PagedQueryState<Conversation> {
   const { membership } = usePractice();
-  const recentConversations = useRecentConversations();
+  const { data: firstPage, refetch: refetchFirstPage } = useRecentConversations();
   const query = usePagedQuery((rowLimit) => buildConversationsQuery(membership, rowLimit, 'allPages'));
-  return { ...query, data: query.data ?? recentConversations };
+  if (!firstPage) return query;
+
+  const firstPageIds = new Set(firstPage.rows.map(({ id }) => id));
+  const olderRows = firstPage.hasMore ? (query.data ?? []).filter(({ id }) => !firstPageIds.has(id)) : [];
+  const refetchPages = async () => void (await Promise.all([refetchFirstPage(), query.refetch()]));
+  return { ...query, data: [...firstPage.rows, ...olderRows], refetch: refetchPages };
 }
 
 export function useConversation(conversationId: string) {

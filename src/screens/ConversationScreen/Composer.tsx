@@ -3,15 +3,14 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { ErrorNotice } from '../../components/ErrorNotice';
-import { FileSourceSheet } from '../../components/FileSourceSheet';
 import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { useBottomInset } from '../../components/useBottomInset';
 import { useMessageSender, type MessageTarget } from '../../hooks/useMessageSender';
 import { useUnsentText } from '../../hooks/useUnsentText';
 import type { PickedMediaFile } from '../../platform/MediaStore';
 import { useTheme } from '../../theme';
+import { AttachmentPicker } from './AttachmentPicker';
 import { useStyles } from './styles';
 
 interface ComposerProps {
@@ -28,7 +27,6 @@ export function Composer({ target, onEnqueue }: ComposerProps) {
   const { sendText, sendFile } = useMessageSender();
   const [text, setText] = useUnsentText(target.conversationId);
   const [sendError, setSendError] = useState<unknown>(null);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   // State alone would admit a second tap that arrives before the next render.
   const isSubmitting = useRef(false);
   const latestText = useRef(text);
@@ -60,7 +58,7 @@ export function Composer({ target, onEnqueue }: ComposerProps) {
   }
 
   function submitFile(file: PickedMediaFile) {
-    sendFile(target, { ...file, fileName: file.originalName }).then(completeSend, setSendError);
+    return sendFile(target, { ...file, fileName: file.originalName }).then(completeSend, setSendError);
   }
 
   return (
@@ -79,12 +77,7 @@ export function Composer({ target, onEnqueue }: ComposerProps) {
             onChangeText={setText}
             style={styles.input}
           />
-          <IconButton
-            icon="paperclip"
-            color="textSecondary"
-            label={t('attach')}
-            onPress={() => setIsPickerOpen(true)}
-          />
+          <AttachmentPicker recipientName={target.label} onSend={submitFile} />
         </View>
         <Touchable
           aria-label={t('send')}
@@ -95,9 +88,6 @@ export function Composer({ target, onEnqueue }: ComposerProps) {
           <Icon name="send" size={20} color={canSend ? 'onPrimary' : 'textSecondary'} />
         </Touchable>
       </View>
-      {isPickerOpen && (
-        <FileSourceSheet parentType="conversation" onPick={submitFile} onClose={() => setIsPickerOpen(false)} />
-      )}
     </View>
   );
 }

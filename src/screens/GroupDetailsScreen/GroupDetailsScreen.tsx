@@ -15,11 +15,15 @@ import { ScreenContent } from '../../components/ScreenContent';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useSnackbar } from '../../components/SnackbarProvider';
 import { useConversation, useConversationTitles } from '../../hooks/chat';
-import { useSenderResolver } from '../../hooks/messages';
+import { useMemberNames } from '../../hooks/practices';
 import { useCallable } from '../../hooks/useCallable';
 import type { ScreenProps } from '../../navigation/routes';
 import { RenameGroupSheet } from './RenameGroupSheet';
 import { styles } from './styles';
+
+function listMembers(ids: string[], getName: (id: string) => string): GroupMember[] {
+  return ids.map((id) => ({ id, name: getName(id) })).sort((first, second) => first.name.localeCompare(second.name));
+}
 
 export function GroupDetailsScreen({ route }: ScreenProps<'GroupDetails'>) {
   const { t } = useTranslation('chat');
@@ -33,30 +37,25 @@ export function GroupDetailsScreen({ route }: ScreenProps<'GroupDetails'>) {
 }
 
 function GroupDetails({ group }: { group: Conversation }) {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'common']);
   const { showError } = useSnackbar();
   const requestConfirmation = useConfirmation();
   const getTitle = useConversationTitles();
-  const resolveSender = useSenderResolver();
+  const getMemberName = useMemberNames();
   const addition = useCallable('updateConversation');
   const removal = useCallable('updateConversation', { onError: showError });
   const [openSheet, setOpenSheet] = useState<'rename' | 'addPatients' | null>(null);
   const closeSheet = () => setOpenSheet(null);
+  const patients = listMembers(group.memberIds, (id) => group.memberNames[id] || t('common:patient'));
 
-  function listMembers(ids: string[]): GroupMember[] {
-    return ids
-      .map((id) => ({ id, name: resolveSender(group, id).name }))
-      .sort((first, second) => first.name.localeCompare(second.name));
-  }
-
-  async function addPatients(patients: GroupMember[]) {
+  async function addPatients(addedPatients: GroupMember[]) {
     const isConfirmed = await requestConfirmation({
       title: t('group.addWarning.title'),
       message: t('group.addWarning.message'),
       confirmLabel: t('group.addWarning.confirm'),
     });
     if (!isConfirmed) return;
-    await addition.mutateAsync({ conversationId: group.id, addedPatientIds: patients.map(({ id }) => id) });
+    await addition.mutateAsync({ conversationId: group.id, addedPatientIds: addedPatients.map(({ id }) => id) });
     closeSheet();
   }
 
@@ -99,7 +98,7 @@ function GroupDetails({ group }: { group: Conversation }) {
           {t('memberCount', { count: group.memberIds.length })}
         </AppText>
         <GroupMemberList
-          members={listMembers(group.memberIds)}
+          members={patients}
           busyIds={removal.isPending ? removal.variables.removedPatientIds : undefined}
           onRemove={group.memberIds.length > 1 ? removePatient : undefined}
         />
@@ -108,7 +107,7 @@ function GroupDetails({ group }: { group: Conversation }) {
         <AppText role="heading" variant="label">
           {t('group.staff')}
         </AppText>
-        <GroupMemberList members={listMembers(group.staffIds)} />
+        <GroupMemberList members={listMembers(group.staffIds, getMemberName)} />
       </View>
       {openSheet === 'rename' && <RenameGroupSheet group={group} onClose={closeSheet} />}
       {openSheet === 'addPatients' && (

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { ControlledTextField } from '../../components/ControlledTextField';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Sheet } from '../../components/Sheet';
+import { useDiscardConfirmation } from '../../components/useDiscardConfirmation';
 import { useCallable } from '../../hooks/useCallable';
 
 const renameFormSchema = object({ title: nameField });
@@ -14,16 +15,25 @@ const renameFormSchema = object({ title: nameField });
 export function RenameGroupSheet({ group, onClose }: { group: Conversation; onClose(): void }) {
   const { t } = useTranslation(['chat', 'common']);
   const update = useCallable('updateConversation', { onSuccess: onClose });
-  const { control, handleSubmit } = useForm({
+  const confirmDiscard = useDiscardConfirmation();
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
     resolver: yupResolver(renameFormSchema),
     defaultValues: { title: group.title ?? '' },
   });
   const saveTitle = handleSubmit(({ title }) => update.mutate({ conversationId: group.id, title }));
 
+  async function requestClose() {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
   return (
     <Sheet
       title={t('group.rename')}
-      onClose={onClose}
+      onClose={requestClose}
       footer={<Button label={t('common:actions.save')} isBusy={update.isPending} onPress={saveTitle} />}
     >
       <ControlledTextField

@@ -1,5 +1,6 @@
 import { listMeasurementRows, parseMeasurementInputs, type Instant, type MeasurementInputs } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useDependencies } from '../dependencies/DependenciesContext';
 import { useMeasurements } from '../hooks/patientFile';
 import { useMeasurementFormatters } from '../hooks/useMeasurementFormatters';
@@ -14,7 +15,7 @@ export interface MeasurementEntryProps {
   measurementId?: string;
 }
 
-/** One line with the BMI and the weight change that saving `inputs` would produce. */
+/** The BMI and the weight change that saving `inputs` would produce. */
 export function MeasurementPreview({
   inputs,
   patientId,
@@ -44,6 +45,7 @@ export function MeasurementPreview({
 
   // An invalid height must not fall back to the height of an earlier entry.
   const bmi = errors.heightCm ? null : row.bmi;
+  const borrowedHeight = bmi ? describeBorrowedHeight(row) : undefined;
   const weightChange = row.changes.weightKg;
   const parts = [
     bmi ? t('bmiValue', { value: formatValue('bmi', bmi) }) : t('bmiNeedsHeight'),
@@ -52,7 +54,11 @@ export function MeasurementPreview({
         change: formatDifference('weightKg', weightChange.difference),
         date: formatShortDate(weightChange.previousTakenAt),
       }),
-    bmi && describeBorrowedHeight(row),
   ];
-  return <AppText variant="secondary">{parts.filter(Boolean).join(' · ')}</AppText>;
+  return (
+    <View>
+      <AppText variant="secondary">{parts.filter(Boolean).join(' · ')}</AppText>
+      {borrowedHeight !== undefined && <AppText variant="caption">{borrowedHeight}</AppText>}
+    </View>
+  );
 }

@@ -1,16 +1,21 @@
 import {
   calculateIndicators,
   listMeasurementRows,
+  measurementSchema,
+  type Measurement,
   type Indicators,
   type MeasurementRow,
   type Patient,
 } from '@sorrel/domain';
 import { useEffect, useMemo, useRef } from 'react';
+import { buildMeasurementsQuery } from '../api/patientFile';
 import { usePractice } from '../auth/PracticeContext';
 import { shareUnchangedRows } from '../offline/cache/shareUnchangedRows';
 import type { QueryState } from '../offline/cache/useCachedQuery';
 import { useMeasurements, useMedicalHistory } from './patientFile';
 import { useToday } from './time';
+import { useCache } from './useCache';
+import { useCallable } from './useCallable';
 
 /** Returns the non-voided entries with their derived values, newest first. An unchanged row keeps its identity. */
 export function useMeasurementRows(patientId: string): QueryState<MeasurementRow[]> {
@@ -39,4 +44,33 @@ export function useIndicators(patient: Patient): Indicators | undefined {
     if (measurements === undefined || history === undefined) return undefined;
     return calculateIndicators({ patient, measurements, pregnant: history?.pregnant ?? false, timeZone, today });
   }, [patient, measurements, history, timeZone, today]);
+}
+
+/** Each mutation updates the cached list, so the change shows even when the listener is still reconnecting. */
+export function useMeasurementMutations(patientId: string, onError: (error: unknown) => void) {
+  const cache = useCache();
+
+  function updateCachedMeasurement(id: string, fields: Partial<Measurement>) {
+    return cache.updateData<Measurement[]>(buildMeasurementsQuery(patientId).key, (measurements) => [
+      ...measurements.filter((measurement) => measurement.id !== id),
+      measurementSchema.cast({
+        ...measurements.find((measurement) => measurement.id === id),
+        ...fields,
+        id,
+        patientId,
+      }),
+    ]);
+  }
+
+  return {
+    saveMutation: useCallable('saveMeasurement', {
+      onSuccess: (_response, { measurementId, takenAt, values }) =>
+        updateCachedMeasurement(measurementId, { ...values, takenAt }),
+      onError,
+    }),
+    voidMutation: useCallable('voidMeasurement', {
+      onSuccess: (_response, { measurementId }) => updateCachedMeasurement(measurementId, { voided: true }),
+      onError,
+    }),
+  };
 }

@@ -1,4 +1,4 @@
-import { hasPermission } from '@sorrel/domain';
+import { canEditClinicalText } from './patientRoutes';
 import type { RouteTable } from './RouteTable';
 
 export type MeasurementRouteParams = {
@@ -8,7 +8,7 @@ export type MeasurementRouteParams = {
 
 export const measurementRoutes: RouteTable<MeasurementRouteParams> = {
   MeasurementForm: {
-    isAllowed: (membership) => hasPermission(membership, 'clinical.view') && hasPermission(membership, 'clinical.edit'),
+    isAllowed: canEditClinicalText,
     getComponent: () => require('../../screens/MeasurementFormScreen').MeasurementFormScreen,
   },
 };

@@ -15,7 +15,7 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { useSnackbar } from '../../components/SnackbarProvider';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
 import { useWeightConfirmation } from '../../components/useWeightConfirmation';
-import { useCallable } from '../../hooks/useCallable';
+import { useMeasurementMutations } from '../../hooks/measurements';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { MeasurementFormValues } from './formValues';
 
@@ -36,8 +36,7 @@ export function MeasurementFormActions({ form, entry, measurement }: Measurement
   const confirmWeight = useWeightConfirmation(entry.patientId);
   const allowLeaving = useLeaveGuard(useFormState({ control: form.control }).isDirty);
   const [error, setError] = useState<unknown>();
-  const saveMutation = useCallable('saveMeasurement', { onError: setError });
-  const voidMutation = useCallable('voidMeasurement', { onError: setError });
+  const { saveMutation, voidMutation } = useMeasurementMutations(entry.patientId, setError);
 
   function closeForm(message: string) {
     showSnackbar(message);
@@ -48,7 +47,8 @@ export function MeasurementFormActions({ form, entry, measurement }: Measurement
   async function saveMeasurement(inputs: MeasurementFormValues) {
     const { values } = parseMeasurementInputs(inputs);
     if (!hasMeasurementValue(values)) return setError('measurement_empty');
-    if (!(await confirmWeight({ ...entry, weightKg: values.weightKg }))) return;
+    const isWeightChanged = values.weightKg !== measurement?.weightKg || entry.takenAt !== measurement.takenAt;
+    if (isWeightChanged && !(await confirmWeight({ ...entry, weightKg: values.weightKg }))) return;
     saveMutation.mutate({ ...entry, values }, { onSuccess: () => closeForm(t('form.saved')) });
   }
 

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Plan } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
+import { usePlanCaching } from '../../../hooks/patientFile';
 import { styles } from './styles';
 import { SummaryRow } from './SummaryRow';
 import { UnavailableRow } from './UnavailableRow';
@@ -19,9 +21,15 @@ export function HistoryAndPlanCard({
 }: HistoryAndPlanCardProps) {
   const { t } = useTranslation(['visitSummary', 'history']);
   const navigation = useNavigation();
+  const cachePlan = usePlanCaching();
   const isHistoryKnown = history.data !== undefined;
   const sections = SECTIONS.filter((section) => !omitsBlankSections || history.data?.sections[section].trim());
   const activePlans = plans.data?.filter(({ state }) => state === 'active');
+
+  function openPlan(plan: Plan) {
+    cachePlan(plan);
+    navigation.navigate('Plan', { patientId, planId: plan.id });
+  }
 
   if (isHistoryKnown && sections.length === 0 && activePlans?.length === 0) return null;
   return (
@@ -40,13 +48,13 @@ export function HistoryAndPlanCard({
         <UnavailableRow caption={t('parts.history')} query={history} />
       )}
       {!activePlans && <UnavailableRow caption={t('parts.plan')} query={plans} />}
-      {activePlans?.map(({ id, title, goals }) => (
+      {activePlans?.map((plan) => (
         <SummaryRow
-          key={id}
-          caption={[t('parts.plan'), title].filter(Boolean).join(' · ')}
-          text={goals}
+          key={plan.id}
+          caption={[t('parts.plan'), plan.title].filter(Boolean).join(' · ')}
+          text={plan.goals}
           placeholder={t('noGoals')}
-          onPress={() => navigation.navigate('PatientFile', { patientId, segment: 'plans' })}
+          onPress={() => openPlan(plan)}
         />
       ))}
     </Card>

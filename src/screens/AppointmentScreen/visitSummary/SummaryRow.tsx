@@ -32,7 +32,12 @@ export function SummaryRow({
   return (
     <View style={styles.row}>
       <Divider />
-      <Container accessible onPress={onPress && (() => void onPress())} style={styles.rowContent}>
+      <Container
+        accessible
+        aria-label={[caption, content || placeholder].filter(Boolean).join(', ')}
+        onPress={onPress && (() => void onPress())}
+        style={styles.rowContent}
+      >
         {icon && <Icon name={icon} size={20} color={content ? 'primary' : 'textSecondary'} />}
         <View style={styles.rowText}>
           {caption !== undefined && <AppText variant="caption">{caption}</AppText>}

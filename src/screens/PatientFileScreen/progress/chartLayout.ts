@@ -6,7 +6,7 @@ import { listTimeTicks, type TimeAxisSettings } from './timeTicks';
 export const PLOT_HEIGHT = 116;
 /** Keeps a selected marker inside the drawing. */
 const PLOT_INSET = 10;
-const VALUE_TICK_COUNT = 3;
+const VALUE_INTERVAL_COUNT = 2;
 /** In the field's unit. It centers a flat series and keeps a change of 0.1 from filling the plot. */
 const MIN_VALUE_SPAN = 2;
 /** An upper estimate for the caption font at normal text size. */
@@ -38,7 +38,7 @@ function buildValueScale(points: MeasurementPoint[]) {
   const [lowest, highest] = [Math.min(...values), Math.max(...values)];
   const padding = Math.max(0, MIN_VALUE_SPAN - (highest - lowest)) / 2;
   return scaleLinear([lowest - padding, highest + padding], [PLOT_HEIGHT - PLOT_INSET, PLOT_INSET]).nice(
-    VALUE_TICK_COUNT,
+    VALUE_INTERVAL_COUNT,
   );
 }
 
@@ -58,7 +58,7 @@ export function buildChartLayout(series: MeasurementPoint[], settings: ChartSett
 
   const getY = buildValueScale(series);
   const valueTicks = getY
-    .ticks(VALUE_TICK_COUNT)
+    .ticks(VALUE_INTERVAL_COUNT)
     .map((value) => ({ y: getY(value), text: formatters.formatDecimal(value) }));
   const plotLeft = Math.max(...valueTicks.map(({ text }) => estimateLabelWidth(text))) + LABEL_GAP;
 

@@ -7,12 +7,12 @@ import { useCancelAppointment } from '../hooks/appointmentActions';
 import { useFormatters } from '../i18n/useFormatters';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { useConfirmation } from './ConfirmationProvider';
 import { ControlledTextField } from './ControlledTextField';
 import { ErrorNotice } from './ErrorNotice';
 import { Sheet } from './Sheet';
 import { useSnackbar } from './SnackbarProvider';
 import { SuggestionChips } from './SuggestionChips';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 const SUGGESTED_REASONS = ['patientRequest', 'illness', 'providerUnavailable'] as const;
 const resolver = yupResolver(cancelAppointmentSchema.pick(['reason']));
@@ -23,10 +23,10 @@ interface CancelAppointmentSheetProps {
 }
 
 export function CancelAppointmentSheet({ appointment, onClose }: CancelAppointmentSheetProps) {
-  const { t } = useTranslation(['appointment', 'common']);
+  const { t } = useTranslation('appointment');
   const { formatDateTime } = useFormatters();
   const { showSnackbar } = useSnackbar();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation();
   const cancelAppointment = useCancelAppointment(appointment);
   const { control, getValues, handleSubmit } = useForm({ resolver, defaultValues: { reason: '' } });
   const [error, setError] = useState<unknown>();
@@ -41,13 +41,7 @@ export function CancelAppointmentSheet({ appointment, onClose }: CancelAppointme
 
   async function requestClose() {
     const hasTypedText = !['', ...suggestions].includes(getValues('reason').trim());
-    const confirmation = {
-      ...t('common:unsavedChanges', { returnObjects: true }),
-      confirmLabel: t('common:actions.discard'),
-      cancelLabel: t('common:unsavedChanges.keepEditing'),
-      isDestructive: true,
-    };
-    if (!hasTypedText || (await requestConfirmation(confirmation))) onClose();
+    if (!hasTypedText || (await confirmDiscard())) onClose();
   }
 
   return (

@@ -12,7 +12,7 @@ export function GesturePressable(props: PressableProps) {
       accessibilityLabel={props['aria-label']}
       accessibilityState={{
         busy: props['aria-busy'],
-        checked: props['aria-checked'],
+        selected: props['aria-selected'],
         disabled: props.disabled ?? false,
       }}
     />

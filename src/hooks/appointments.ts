@@ -1,4 +1,5 @@
 import {
+  canTransitionAppointment,
   getAppointmentEnd,
   getDayRange,
   getOverlapQueryRange,
@@ -8,9 +9,9 @@ import {
   type Appointment,
   type CalendarDate,
   type Instant,
-  type Membership,
 } from '@sorrel/domain';
 import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   buildAppointmentQuery,
   buildPastVisitsQuery,
@@ -29,7 +30,7 @@ import { useRemoteQuery } from './useRemoteQuery';
 
 /** True until the appointment reaches a final state. */
 export function isAppointmentActive({ state }: Appointment): boolean {
-  return state === 'pending' || state === 'confirmed';
+  return canTransitionAppointment(state, 'cancelled');
 }
 
 function useTodayStart(): Instant {
@@ -99,13 +100,16 @@ export function usePastVisits(patientId: string) {
 }
 
 /** Returns the providers whose appointments are in the user's scope: the user first, then colleagues by name. */
-export function useProviders(): Membership[] {
+export function useProviderOptions() {
+  const { t } = useTranslation();
   const { membership } = usePractice();
   const members = useMembers().data;
   return useMemo(() => {
     const colleagues = (members ?? [])
       .filter((member) => hasPracticeWideScope(membership) && member.userId !== membership.userId)
       .sort((first, second) => first.displayName.localeCompare(second.displayName));
-    return [membership, ...colleagues].filter(isAppointmentProvider);
-  }, [members, membership]);
+    return [membership, ...colleagues]
+      .filter(isAppointmentProvider)
+      .map(({ userId, displayName }) => ({ value: userId, label: displayName || t('colleague') }));
+  }, [members, membership, t]);
 }

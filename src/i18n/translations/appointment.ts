@@ -17,9 +17,6 @@ export const appointment = defineTranslations({
     },
     duration: '{{minutes, number}} min',
     provider: 'With {{name}}',
-    age_one: '{{count}} year',
-    age_other: '{{count}} years',
-    sexes: { female: 'Female', male: 'Male', other: 'Other' },
     actions: {
       confirm: 'Confirm',
       confirmAt: 'Confirm the {{time}} appointment',
@@ -80,9 +77,6 @@ export const appointment = defineTranslations({
     },
     duration: '{{minutes, number}} min',
     provider: 'Con {{name}}',
-    age_one: '{{count}} año',
-    age_other: '{{count}} años',
-    sexes: { female: 'Mujer', male: 'Hombre', other: 'Otro' },
     actions: {
       confirm: 'Confirmar',
       confirmAt: 'Confirmar la cita: {{time}}',
@@ -143,9 +137,6 @@ export const appointment = defineTranslations({
     },
     duration: '{{minutes, number}} min',
     provider: 'Com {{name}}',
-    age_one: '{{count}} ano',
-    age_other: '{{count}} anos',
-    sexes: { female: 'Feminino', male: 'Masculino', other: 'Outro' },
     actions: {
       confirm: 'Confirmar',
       confirmAt: 'Confirmar o agendamento: {{time}}',

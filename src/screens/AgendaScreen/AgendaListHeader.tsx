@@ -14,13 +14,9 @@ interface AgendaListHeaderProps {
 }
 
 export function AgendaListHeader({ selection, pendingCount }: AgendaListHeaderProps) {
-  const { t } = useTranslation(['agenda', 'common']);
+  const { t } = useTranslation('agenda');
   const styles = useStyles();
-  const { providers, isPendingFilterOn } = selection;
-  const providerOptions = providers.map(({ userId, displayName }) => ({
-    value: userId,
-    label: displayName || t('common:colleague'),
-  }));
+  const { providerOptions, isPendingFilterOn } = selection;
 
   return (
     <View style={styles.listHeader}>
@@ -35,7 +31,7 @@ export function AgendaListHeader({ selection, pendingCount }: AgendaListHeaderPr
         />
       )}
       {!isPendingFilterOn && <DraftsBanner />}
-      {!isPendingFilterOn && providers.length > 1 && (
+      {!isPendingFilterOn && providerOptions.length > 1 && (
         <ChipGroup<string>
           isScrollable
           options={[{ value: ALL_PROVIDERS, label: t('allProviders') }, ...providerOptions]}

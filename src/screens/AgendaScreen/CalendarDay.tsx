@@ -46,9 +46,8 @@ export function StripDay({ date, marking, onPress }: CalendarDayProps) {
   if (!date || !marking) return null;
   return (
     <Touchable
-      role="radio"
       aria-label={marking.accessibilityLabel}
-      aria-checked={marking.selected}
+      aria-selected={marking.selected}
       hitSlop={2}
       onPress={() => onPress?.(date)}
       style={[styles.stripDay, marking.selected && styles.selectedStripDay]}
@@ -70,9 +69,8 @@ export function MonthDay({ date, marking, onPress }: CalendarDayProps) {
   if (!date) return null;
   return (
     <Touchable
-      role="radio"
       aria-label={formatDate(date.dateString, 'long')}
-      aria-checked={marking?.selected ?? false}
+      aria-selected={marking?.selected}
       onPress={() => onPress?.(date)}
       style={[styles.monthDay, marking?.selected && styles.selectedMonthDay]}
     >

@@ -51,7 +51,7 @@ export function SwipeCalendar({ date, onSelectDate, onChangePage, style, ...cale
   return (
     <PressableContext value={GesturePressable}>
       <GestureDetector gesture={panGesture}>
-        <Animated.View role="radiogroup" style={[style, dragStyle]}>
+        <Animated.View style={[style, dragStyle]}>
           <Calendar
             // `current` is read on mount only.
             key={date.slice(0, 7)}

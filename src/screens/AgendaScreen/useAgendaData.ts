@@ -1,8 +1,7 @@
-import { addCalendarDays, getWeekStart, listWeekDays } from '@sorrel/domain';
+import { listWeekDays } from '@sorrel/domain';
 import { useMemo } from 'react';
 import { usePractice } from '../../auth/PracticeContext';
 import { usePendingAppointments, useWeekAppointments } from '../../hooks/appointments';
-import { useToday } from '../../hooks/time';
 import { usePatientFilePrefetch } from '../../hooks/usePatientFilePrefetch';
 import { buildRowsWithHeadings, groupAppointmentsByDate, type AgendaRow } from './agendaRows';
 import type { AgendaSelection } from './useAgendaSelection';
@@ -10,13 +9,11 @@ import type { AgendaSelection } from './useAgendaSelection';
 /** Reads what the selection lists and, once that has rendered, prefetches what the user will need offline. */
 export function useAgendaData({ date, period, providerUserId, isPendingFilterOn }: AgendaSelection) {
   const { timezone } = usePractice().practice;
-  const tomorrow = addCalendarDays(useToday(), 1);
   const weekQuery = useWeekAppointments(date);
   const pendingQuery = usePendingAppointments(weekQuery.data);
 
   const isAgendaPainted = weekQuery.data !== undefined;
   usePatientFilePrefetch(isAgendaPainted);
-  useWeekAppointments(tomorrow, { isEnabled: isAgendaPainted && tomorrow === getWeekStart(tomorrow) });
 
   const appointmentsByDate = useMemo(() => {
     const appointments = weekQuery.data?.filter((row) => !providerUserId || row.providerUserId === providerUserId);

@@ -1,6 +1,6 @@
 import { addCalendarDays, type CalendarDate } from '@sorrel/domain';
 import { useCallback, useState } from 'react';
-import { useProviders } from '../../hooks/appointments';
+import { useProviderOptions } from '../../hooks/appointments';
 import { useToday } from '../../hooks/time';
 
 export type AgendaPeriod = 'day' | 'week';
@@ -9,7 +9,7 @@ export type AgendaSelection = ReturnType<typeof useAgendaSelection>;
 /** Holds what the agenda lists. Selecting a date or a period turns the pending filter off. */
 export function useAgendaSelection() {
   const today = useToday();
-  const providers = useProviders();
+  const providerOptions = useProviderOptions();
   // Null stands for today, so that the selection advances at midnight.
   const [chosenDate, setChosenDate] = useState<CalendarDate | null>(null);
   const [chosenProviderId, selectProvider] = useState<string>();
@@ -41,9 +41,9 @@ export function useAgendaSelection() {
     date,
     period,
     isPendingFilterOn,
-    providers,
+    providerOptions,
     /** Undefined for all providers, also when the chosen one has left the practice. */
-    providerUserId: providers.find(({ userId }) => userId === chosenProviderId)?.userId,
+    providerUserId: providerOptions.find(({ value }) => value === chosenProviderId)?.value,
     selectDate,
     showDay,
     selectPeriod,

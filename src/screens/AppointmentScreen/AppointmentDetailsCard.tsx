@@ -1,4 +1,4 @@
-import { calculateAge, getPatientName, type Appointment, type Patient } from '@sorrel/domain';
+import { getPatientName, type Appointment, type Patient } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AppointmentStateBadge } from '../../components/AppointmentStateBadge';
@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { useDemographicsFormatter } from '../../components/useDemographicsFormatter';
 import { useTimeRangeFormatter } from '../../components/useTimeRangeFormatter';
 import { useMemberNames } from '../../hooks/practices';
 import { useToday } from '../../hooks/time';
@@ -33,15 +34,13 @@ export function AppointmentDetailsCard({ appointment, patient }: AppointmentDeta
   const { formatDate } = useFormatters();
   const { fontScale } = useWindowDimensions();
   const formatTimeRange = useTimeRangeFormatter();
+  const formatDemographics = useDemographicsFormatter();
   const getMemberName = useMemberNames();
   const today = useToday();
 
   const { start, source, cancelReason } = appointment;
   const patientName = patient ? getPatientName(patient) : appointment.patientName;
-  const demographics = [
-    patient?.birthDate && t('age', { count: calculateAge(patient.birthDate, today) }),
-    patient?.sex && t(`sexes.${patient.sex}`),
-  ].filter(Boolean);
+  const demographics = patient ? formatDemographics(patient) : '';
   const isThisYear = new Date(start).getUTCFullYear() === new Date(today).getUTCFullYear();
   const date = capitalizeText(formatDate(start, isThisYear ? 'long' : 'weekdayDate'));
   const duration = t('duration', { minutes: appointment.durationMin });
@@ -53,7 +52,7 @@ export function AppointmentDetailsCard({ appointment, patient }: AppointmentDeta
         <View style={styles.patientSummary}>
           <View style={[styles.patientText, { flexBasis: 140 * fontScale }]}>
             <AppText variant="heading">{patientName || t('common:patient')}</AppText>
-            {demographics.length > 0 && <AppText variant="caption">{demographics.join(' · ')}</AppText>}
+            {demographics !== '' && <AppText variant="caption">{demographics}</AppText>}
           </View>
           <View>
             <AppointmentStateBadge state={appointment.state} />

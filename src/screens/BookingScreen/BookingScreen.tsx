@@ -12,7 +12,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenContent } from '../../components/ScreenContent';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useSnackbar } from '../../components/SnackbarProvider';
-import { StartTimeFields } from '../../components/StartTimeFields';
+import { StartTimeFields, type WallClockStart } from '../../components/StartTimeFields';
 import { SuggestionChips } from '../../components/SuggestionChips';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
 import { useStartValidator } from '../../components/useStartValidator';
@@ -59,6 +59,11 @@ export function BookingScreen({ navigation, route: { params } }: ScreenProps<'Bo
     },
   });
 
+  function changeStart(start: WallClockStart) {
+    if (createAppointment.isError) createAppointment.reset();
+    setValue('start', start, { shouldDirty: true });
+  }
+
   const submitBooking = handleSubmit(async ({ durationText, start: chosenStart, ...fields }) => {
     const start = await validateStart(chosenStart);
     if (start === null) return;
@@ -80,7 +85,7 @@ export function BookingScreen({ navigation, route: { params } }: ScreenProps<'Bo
         <Controller
           control={control}
           name="start"
-          render={({ field }) => <StartTimeFields value={field.value} onChange={field.onChange} />}
+          render={({ field }) => <StartTimeFields value={field.value} onChange={changeStart} />}
         />
         {canViewSchedule && <BookingBusyTimes control={control} appointmentId={appointmentId} />}
         <View style={styles.fieldWithSuggestions}>

@@ -6,8 +6,7 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { FieldFrame } from '../../components/FieldFrame';
 import { PatientPickerSheet } from '../../components/PatientPickerSheet';
 import { SelectField } from '../../components/SelectField';
-import { useProviders } from '../../hooks/appointments';
-import { useMemberNames } from '../../hooks/practices';
+import { useProviderOptions } from '../../hooks/appointments';
 import { useOptionalPatient } from '../../hooks/useOptionalPatient';
 import type { BookingValues } from './bookingSchema';
 
@@ -18,8 +17,7 @@ interface ParticipantFieldsProps extends Pick<UseFormReturn<BookingValues>, 'con
 /** The patient and the provider. Until the user chooses one, the provider is the patient's own or else the first. */
 export function ParticipantFields({ control, setValue, initialProviderId }: ParticipantFieldsProps) {
   const { t } = useTranslation(['booking', 'common']);
-  const getMemberName = useMemberNames();
-  const providers = useProviders();
+  const providerOptions = useProviderOptions();
   const { field: patientField, fieldState: patientState } = useController({ control, name: 'patientId' });
   const { field: providerField, fieldState: providerState } = useController({ control, name: 'providerUserId' });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -29,7 +27,8 @@ export function ParticipantFields({ control, setValue, initialProviderId }: Part
   const initialPatient = useOptionalPatient(chosenPatient ? '' : patientField.value);
   const patient = chosenPatient ?? initialPatient;
   const preferredProviderId = chosenProviderId ?? patient?.assignedUserId;
-  const providerUserId = (providers.find(({ userId }) => userId === preferredProviderId) ?? providers[0])?.userId ?? '';
+  const provider = providerOptions.find(({ value }) => value === preferredProviderId) ?? providerOptions[0];
+  const providerUserId = provider?.value ?? '';
   useEffect(() => setValue('providerUserId', providerUserId), [providerUserId, setValue]);
 
   function selectPatient(nextPatient: Patient) {
@@ -48,11 +47,7 @@ export function ParticipantFields({ control, setValue, initialProviderId }: Part
         onPress={() => setIsPickerOpen(true)}
       />
       <FieldFrame label={t('provider')} error={providerState.error && t('providerRequired')}>
-        <ChipGroup
-          options={providers.map(({ userId }) => ({ value: userId, label: getMemberName(userId) }))}
-          value={providerField.value}
-          onChange={setChosenProviderId}
-        />
+        <ChipGroup<string> options={providerOptions} value={providerField.value} onChange={setChosenProviderId} />
       </FieldFrame>
       {isPickerOpen && (
         <PatientPickerSheet

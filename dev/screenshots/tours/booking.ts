@@ -1,0 +1,45 @@
+import type { Tour } from '../Tour';
+
+export const tour: Tour = {
+  login: 'owner',
+  async run({ page, t, pressControl, fillField, waitForText, saveScreenshot }) {
+    async function pickDateTime(label: string, value: string) {
+      await pressControl(`${label}, `);
+      await fillField(label, value);
+      await pressControl(t('common:actions.done'));
+    }
+
+    await pressControl(t('agenda:newAppointment'));
+    await page.getByRole('radio', { name: 'Priya Nair' }).last().waitFor();
+    await pressControl(t('booking:submit'));
+    await waitForText(t('booking:patientRequired'));
+    await saveScreenshot('booking-empty');
+    await pressControl(t('common:actions.back'));
+
+    await pressControl('10:00, Lucía Fernández');
+    await pressControl(t('appointment:actions.openFile'));
+    await pressControl(t('patientFile:segments.visits'), 'tab');
+    await page
+      .getByRole('button', { name: /^10:00, / })
+      .first()
+      .waitFor();
+    await saveScreenshot('booking-visits');
+
+    await pressControl(t('patientFile:book'));
+    await pickDateTime(t('booking:time'), '14:30');
+    await waitForText(t('booking:busyTimes.overlap'));
+    await saveScreenshot('booking-overlap');
+
+    await pickDateTime(t('booking:date'), '2040-03-25');
+    await waitForText(t('booking:busyTimes.empty'));
+    await pickDateTime(t('booking:time'), '02:30');
+    await waitForText(t('errors:time_nonexistent'));
+    await saveScreenshot('booking-skipped-hour');
+
+    await pickDateTime(t('booking:time'), '10:00');
+    await page.context().setOffline(true);
+    await pressControl(t('booking:submit'));
+    await waitForText(t('errors:offline'));
+    await saveScreenshot('booking-offline');
+  },
+};

@@ -3,17 +3,31 @@ import { hasLockTimeoutElapsed, readClocks, type ClockReading } from '../auth/lo
 import { useSession } from '../auth/SessionProvider';
 import { useDependencies } from '../dependencies/DependenciesContext';
 import { usePreferences } from '../preferences/PreferencesProvider';
-import { useDeviceSetting } from './useDeviceSetting';
 
-/** `undecided` lasts while the app is away, and at launch until the device has reported whether it has a lock. */
+/** `undecided` lasts while the app is not `active`, and at launch until the device has reported whether it has a lock. */
 type AppLockStatus = 'unlocked' | 'undecided' | 'locked';
 
+/** Checks again on each return to the foreground, because the user sets a passcode outside the app. */
+function useIsLockAvailable(): boolean | undefined {
+  const { lifecycle, lock } = useDependencies().device;
+  const [isAvailable, setIsAvailable] = useState<boolean>();
+
+  useEffect(() => {
+    // A failed check must not disable the lock.
+    const checkAvailability = () => void lock.isAvailable().then(setIsAvailable, () => setIsAvailable(true));
+    checkAvailability();
+    return lifecycle.subscribe((state) => {
+      if (state === 'active') checkAvailability();
+    });
+  }, [lifecycle, lock]);
+
+  return isAvailable;
+}
+
 export function useAppLockSetting() {
-  const { lock } = useDependencies().device;
   const { userId } = useSession();
   const { appLockOptOutUserId, updatePreferences } = usePreferences();
-  // A failed check must not disable the lock.
-  const isAvailable = useDeviceSetting('isLockAvailable', () => lock.isAvailable().catch(() => true)).data;
+  const isAvailable = useIsLockAvailable();
 
   return {
     /** Undefined until the device has answered. */
@@ -23,41 +37,42 @@ export function useAppLockSetting() {
   };
 }
 
-/** Locks a restored session at launch, and any session after an absence. Call `unlockApp` after authenticating. */
+/** Locks a restored session at launch, and any session after the timeout. Call `unlockApp` after authenticating. */
 export function useAppLock(): { status: AppLockStatus; unlockApp(): void } {
   const { clock, device } = useDependencies();
   const { isAvailable, isEnabled } = useAppLockSetting();
   const [requiresAuthentication, setRequiresAuthentication] = useState(useSession().isRestored);
-  const [isAway, setIsAway] = useState(false);
-  const absenceStart = useRef<ClockReading | null>(null);
+  const [isInactive, setIsInactive] = useState(false);
+  const inactiveSince = useRef<ClockReading | null>(null);
 
   useEffect(
     () =>
       device.lifecycle.subscribe((state) => {
         const now = readClocks(clock);
         if (state === 'active') {
-          if (absenceStart.current && hasLockTimeoutElapsed(absenceStart.current, now)) setRequiresAuthentication(true);
-          absenceStart.current = null;
+          if (inactiveSince.current && hasLockTimeoutElapsed(inactiveSince.current, now))
+            setRequiresAuthentication(true);
+          inactiveSince.current = null;
         } else {
-          absenceStart.current ??= now;
+          inactiveSince.current ??= now;
         }
-        setIsAway(state !== 'active');
+        setIsInactive(state !== 'active');
       }),
     [clock, device],
   );
 
-  // Otherwise turning the lock on would lock the app for a launch or an absence that preceded it.
+  // Otherwise turning the lock on would lock the app for a launch or a timeout that preceded it.
   if (!isEnabled && requiresAuthentication) setRequiresAuthentication(false);
 
   function getStatus(): AppLockStatus {
     if (!isEnabled) return 'unlocked';
     if (requiresAuthentication) return isAvailable ? 'locked' : 'undecided';
-    return isAway ? 'undecided' : 'unlocked';
+    return isInactive ? 'undecided' : 'unlocked';
   }
 
   function unlockApp() {
-    // The system prompt takes the app out of the foreground, and the time spent in it is not an absence.
-    absenceStart.current &&= readClocks(clock);
+    // The system prompt takes the app out of the foreground, and the time spent in it does not count.
+    inactiveSince.current &&= readClocks(clock);
     setRequiresAuthentication(false);
   }
 

@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import type { User } from '@sorrel/domain';
+import { useMutation } from '@tanstack/react-query';
 import { buildProfileQuery, updateProfile, type ProfileChanges } from '../api/profile';
 import { usePractice } from '../auth/PracticeContext';
 import { useSession } from '../auth/SessionProvider';

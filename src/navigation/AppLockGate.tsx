@@ -9,7 +9,7 @@ import { createThemedStyles } from '../theme';
 
 /**
  * Covers `children` while the app is locked. They stay mounted, so recordings, drafts and navigation continue.
- * They are also covered while the app is away, because on its return a frame is drawn before the lifecycle event arrives.
+ * They are also covered in the background, because the first frame after it is drawn before the `active` event.
  */
 export function AppLockGate({ children }: PropsWithChildren) {
   const styles = useStyles();

@@ -9,7 +9,7 @@ export const appLock = defineTranslations({
     disablePrompt: 'Turn off the app lock',
     failed: 'Your phone couldn’t confirm it’s you. Try again.',
     setting: 'App lock',
-    description: 'Locks at launch and after {{minuteCount}} minutes away',
+    description: 'At launch and after {{minuteCount}} minutes away',
     unavailable: 'Set a passcode on this phone to use it',
   },
   es: {

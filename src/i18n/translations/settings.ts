@@ -168,8 +168,8 @@ export const settings = defineTranslations({
     outbox: {
       title: 'Itens não enviados',
       empty: 'Tudo foi enviado',
-      itemCount_one: '{{count, number}} item por enviar',
-      itemCount_other: '{{count, number}} itens por enviar',
+      itemCount_one: '{{count, number}} item aguardando envio',
+      itemCount_other: '{{count, number}} itens aguardando envio',
     },
     connections: {
       title: 'Conexões',

@@ -3,7 +3,7 @@ import { defineTranslations } from '../defineTranslations';
 export const signIn = defineTranslations({
   en: {
     appName: 'Sorrel',
-    introduction: 'Sign in with the account you use on the computer.',
+    introduction: 'Use the same account as on the computer.',
     sessionExpired: 'Your session has expired. Sign in again: anything unsent is still on this phone.',
     email: 'Email',
     password: 'Password',
@@ -39,7 +39,7 @@ export const signIn = defineTranslations({
   },
   es: {
     appName: 'Sorrel',
-    introduction: 'Inicia sesión con la cuenta que usas en el ordenador.',
+    introduction: 'Usa la misma cuenta que en el ordenador.',
     sessionExpired: 'Tu sesión ha caducado. Vuelve a iniciarla: lo que no se envió sigue en este teléfono.',
     email: 'Correo electrónico',
     password: 'Contraseña',
@@ -75,7 +75,7 @@ export const signIn = defineTranslations({
   },
   pt: {
     appName: 'Sorrel',
-    introduction: 'Entre com a conta que você usa no computador.',
+    introduction: 'Use a mesma conta do computador.',
     sessionExpired: 'Sua sessão expirou. Entre novamente: o que não foi enviado continua neste celular.',
     email: 'E-mail',
     password: 'Senha',

@@ -39,6 +39,7 @@ export function ActivityLogScreen({ navigation }: ScreenProps<'ActivityLog'>) {
       {canListPatients(membership) && <PatientFilter patient={patient} onChange={setPatient} />}
       <QueryList
         key={patient?.id}
+        aria-label={t('title')}
         query={events}
         renderItem={({ item, index }) => (
           <ActivityRow

@@ -1,10 +1,12 @@
 import type { Instant } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useRemainingSeconds } from '../../hooks/useRemainingSeconds';
+import { styles } from './styles';
 
 interface ResendButtonProps {
-  /** The button is disabled and counts down until this time. */
+  /** A countdown replaces the button until this time. */
   resendAt: Instant;
   /** True ends the countdown. */
   isCodeExpired: boolean;
@@ -14,14 +16,12 @@ interface ResendButtonProps {
 export function ResendButton({ resendAt, isCodeExpired, onPress }: ResendButtonProps) {
   const { t } = useTranslation('signIn');
   const secondCount = useRemainingSeconds(resendAt);
-  const isWaiting = secondCount > 0 && !isCodeExpired;
 
+  if (secondCount === 0 || isCodeExpired)
+    return <Button label={t('code.resend')} variant="secondary" onPress={onPress} />;
   return (
-    <Button
-      label={isWaiting ? t('code.resendCountdown', { secondCount }) : t('code.resend')}
-      variant="secondary"
-      isDisabled={isWaiting}
-      onPress={onPress}
-    />
+    <AppText color="textSecondary" style={styles.countdown}>
+      {t('code.resendCountdown', { secondCount })}
+    </AppText>
   );
 }

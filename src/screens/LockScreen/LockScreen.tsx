@@ -24,7 +24,7 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }) {
     if (result === 'success') onUnlock();
   }
 
-  // Runs on mount only. The prompt changes the lifecycle state, so prompting on each return to the foreground would loop.
+  // Runs on mount only: the prompt changes the lifecycle state, so prompting on each `active` event would loop.
   const showInitialPrompt = useEffectEvent(authenticateUser);
   useEffect(() => void showInitialPrompt(), []);
 

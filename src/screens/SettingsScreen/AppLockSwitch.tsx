@@ -25,7 +25,7 @@ export function AppLockSwitch() {
     <SwitchRow
       icon="lock-outline"
       title={t('setting')}
-      description={isAvailable ? t('description', { minuteCount: LOCK_TIMEOUT_MINUTES }) : t('unavailable')}
+      description={isAvailable === false ? t('unavailable') : t('description', { minuteCount: LOCK_TIMEOUT_MINUTES })}
       value={isEnabled}
       isDisabled={!isAvailable || isAuthenticating}
       onChange={(value) => (value ? setEnabled(true) : disableLock()).catch(showError)}

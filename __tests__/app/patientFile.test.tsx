@@ -74,10 +74,10 @@ describe('history', () => {
     const { app } = await openPatientFile();
     await pressButton('Edit habits');
     await fillField('Habits', 'Walks daily');
-    app.setOnline(false);
+    app.setNetworkMode('cut');
 
     await pressButton('Save');
-    await screen.findByText(/This needs a connection/);
+    await screen.findByText(/Check your connection/);
     await pressButton('Back');
     await pressButton('Keep editing');
 

@@ -4,6 +4,7 @@ import { listDocuments, readDocument } from '../support/admin';
 import { createSyncedPractice } from '../support/createSyncedPractice';
 import { createTestPractice } from '../support/createTestPractice';
 import { renderPatientFile, renderPatientList, selectMenuOption } from '../support/patientScreens';
+import { renderApp } from '../support/renderApp';
 import { fillField, findField, pressButton, selectOption, selectTab } from '../support/userActions';
 
 const searchPatients = (text) => fillField('Search patients', text);
@@ -119,6 +120,17 @@ describe('adding', () => {
     expect(await listDocuments('patients', { practiceId })).toMatchObject([
       { firstName: 'Carmen', birthDate: '1946-03-01', sex: 'female', phone: null, assignedUserId: associate.id },
     ]);
+  });
+
+  test('selects a patient that is added from the booking’s picker', async () => {
+    await renderApp({ user: (await createSyncedPractice()).owner });
+    await pressButton('New appointment');
+    await pressButton(/^Patient, /);
+
+    await fillNewPatient('Carmen', 'Ibáñez');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: 'Patient, Carmen Ibáñez' })).toBeOnTheScreen();
   });
 
   test('asks for all four digits of the birth year', async () => {

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../offline/connectivity';
 import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
+import { Notice } from './Notice';
 
 interface SaveFooterProps {
   /** The error of the latest save, if it failed. */
@@ -9,11 +11,13 @@ interface SaveFooterProps {
   onSave(): unknown;
 }
 
-/** The `footer` of a form's `ScreenContent` or `Sheet`. */
+/** The `footer` of a form's `ScreenContent` or `Sheet`. Offline, it says before the user types that a save would fail. */
 export function SaveFooter({ error, isSaving, onSave }: SaveFooterProps) {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'errors']);
+  const isOnline = useIsOnline();
   return (
     <>
+      {!isOnline && !error && <Notice icon="cloud-off-outline" tone="warning" message={t('errors:offline')} />}
       <ErrorNotice error={error} />
       <Button label={t('actions.save')} isBusy={isSaving} onPress={onSave} />
     </>

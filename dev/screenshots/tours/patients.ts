@@ -1,5 +1,7 @@
 import type { Tour } from '../Tour';
 
+const MAX_SCROLL_COUNT = 200;
+
 export const tour: Tour = {
   login: 'owner',
   async run({ page, t, pressControl, fillField, waitForText, saveScreenshot }) {
@@ -8,6 +10,14 @@ export const tour: Tour = {
     await pressControl(t('common:tabs.Patients'), 'tab');
     await waitForText('Álex Moreno');
     await saveScreenshot('patients-list');
+
+    await page.getByRole('button', { name: 'Álex Moreno' }).hover();
+    const lastRow = page.getByRole('button', { name: 'Zeynep Yılmaz', exact: true });
+    for (let scrollCount = 0; scrollCount < MAX_SCROLL_COUNT && !(await lastRow.isVisible()); scrollCount += 1) {
+      await page.mouse.wheel(0, 400);
+    }
+    await lastRow.hover();
+    await saveScreenshot('patients-second-page');
 
     await searchPatients('al');
     await waitForText('Víctor Almeida');

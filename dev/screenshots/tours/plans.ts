@@ -1,12 +1,43 @@
-import type { Tour } from '../Tour';
+import type { Tour, TourContext } from '../Tour';
+
+async function openPlans({ t, pressControl, fillField }: TourContext, patientName: string) {
+  await fillField(t('patients:search.label'), patientName);
+  await pressControl(patientName);
+  await pressControl(t('patientFile:segments.plans'), 'tab');
+}
+
+/** Uses a temporary plan, so that the seeded ones stay unchanged. */
+async function captureConflict(context: TourContext) {
+  const { admin, t, pressControl, fillField, waitForText, saveScreenshot } = context;
+  const reference = admin.firestore.collection('plans').doc();
+  const title = t('plans:title');
+  await reference.set({ patientId: 'linh-nguyen', title, startDate: '2026-01-05', state: 'active' });
+  try {
+    await openPlans(context, 'Linh Nguyễn');
+    await pressControl(title);
+    await pressControl(t('common:actions.edit'));
+    await fillField(t('plans:fields.goals'), 'Two portions of vegetables a day.');
+    await reference.update({ goals: 'Legumes three times a week.' });
+    await pressControl(t('common:actions.save'));
+    await waitForText(t('common:conflict.title'));
+    await saveScreenshot('plans-conflict');
+    await pressControl(t('common:conflict.keepTheirs'));
+    await context.page.getByRole('button', { name: t('plans:pdf') }).waitFor();
+    await pressControl(t('common:actions.back'));
+    await pressControl(t('common:actions.back'));
+  } finally {
+    await reference.delete();
+  }
+}
 
 export const tour: Tour = {
   login: 'owner',
-  async run({ page, t, pressControl, fillField, waitForText, saveScreenshot }) {
+  async run(context) {
+    const { page, t, pressControl, waitForText, saveScreenshot } = context;
     await pressControl(t('common:tabs.Patients'), 'tab');
-    await fillField(t('patients:search.label'), 'Lucía');
-    await pressControl('Lucía Fernández');
-    await pressControl(t('patientFile:segments.plans'), 'tab');
+    await captureConflict(context);
+
+    await openPlans(context, 'Lucía Fernández');
     await waitForText('Mediterranean plan');
     await saveScreenshot('plans-list');
 

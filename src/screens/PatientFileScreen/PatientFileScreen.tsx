@@ -18,7 +18,7 @@ export function PatientFileScreen({ route }: ScreenProps<'PatientFile'>) {
   const practiceId = usePractice().practice.id;
   const query = usePatient(patientId);
   const isLoading = query.data === undefined && !query.error;
-  // While the patient loads, the file is mounted hidden with a blank record, so its queries start in the same round trip.
+  // While the patient loads, the file mounts hidden with a blank record, so its queries share the round trip.
   const patient = isLoading ? patientSchema.cast({ id: patientId, practiceId }) : query.data;
 
   return (

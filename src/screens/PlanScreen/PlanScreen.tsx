@@ -4,7 +4,6 @@ import { usePermission } from '../../auth/PracticeContext';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { Card } from '../../components/Card';
 import { PlanStatus } from '../../components/PlanStatus';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
@@ -13,11 +12,10 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { usePatient, usePlan } from '../../hooks/patientFile';
 import type { ScreenProps } from '../../navigation/routes';
 import { PlanMenu } from './PlanMenu';
-
-const TEXT_FIELDS = ['goals', 'content'] as const;
+import { PlanTextCard } from './PlanTextCard';
 
 export function PlanScreen({ route, navigation }: ScreenProps<'Plan'>) {
-  const { t } = useTranslation(['plans', 'history', 'common']);
+  const { t } = useTranslation(['plans', 'common']);
   const { patientId, planId } = route.params;
   const canEdit = usePermission('clinical.edit');
   const patient = usePatient(patientId).data;
@@ -55,16 +53,8 @@ export function PlanScreen({ route, navigation }: ScreenProps<'Plan'>) {
             {plan.title}
           </AppText>
           <PlanStatus plan={plan} />
-          {TEXT_FIELDS.map((field) => (
-            <Card key={field}>
-              <AppText role="heading" variant="label" color="primary">
-                {t(`fields.${field}`)}
-              </AppText>
-              <AppText selectable color={plan[field] ? 'text' : 'textSecondary'}>
-                {plan[field] || t('history:notRecorded')}
-              </AppText>
-            </Card>
-          ))}
+          <PlanTextCard label={t('fields.goals')} text={plan.goals} />
+          <PlanTextCard label={t('fields.content')} text={plan.content} />
         </ScreenContent>
       ) : (
         <QueryFallback query={query} />

@@ -32,7 +32,7 @@ export function HistorySectionCard({ section, text, updatedAt, authorName, onEdi
   return (
     <Card stripeTone={tone} style={styles.card}>
       <View style={styles.header}>
-        <Icon name={SECTION_ICONS[section]} size={20} color={tone ?? 'primary'} />
+        <Icon name={SECTION_ICONS[section]} size={20} color={text ? (tone ?? 'primary') : 'textSecondary'} />
         <AppText role="heading" variant="bodyStrong" color={tone} style={styles.title}>
           {t(`sections.${section}`)}
         </AppText>

@@ -53,6 +53,7 @@ export const consultation = defineTranslations({
       start: 'Record',
       stop: 'Stop',
       active: 'Recording',
+      requested: 'Clip added at the end of the consultation.',
       max_duration: 'Recording stopped at {{minuteCount}} minutes. The clip is kept.',
       interrupted: 'Recording was interrupted. The clip is kept.',
       notification: {
@@ -171,6 +172,7 @@ export const consultation = defineTranslations({
       start: 'Grabar',
       stop: 'Detener',
       active: 'Grabando',
+      requested: 'Audio añadido al final de la consulta.',
       max_duration: 'La grabación se detuvo a los {{minuteCount}} minutos. El audio se conserva.',
       interrupted: 'La grabación se interrumpió. El audio se conserva.',
       notification: {
@@ -290,6 +292,7 @@ export const consultation = defineTranslations({
       start: 'Gravar',
       stop: 'Parar',
       active: 'Gravando',
+      requested: 'Áudio adicionado ao final da consulta.',
       max_duration: 'A gravação parou aos {{minuteCount}} minutos. O áudio foi mantido.',
       interrupted: 'A gravação foi interrompida. O áudio foi mantido.',
       notification: {

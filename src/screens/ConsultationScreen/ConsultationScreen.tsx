@@ -31,7 +31,7 @@ export function ConsultationScreen({ route }: ScreenProps<'Consultation'>) {
   useMeasurements(patientId);
   const unsentLabel = useDraftItem(consultationId, (item) => item.label);
   const [hasSignedOff, setHasSignedOff] = useState(false);
-  // Never reset, so that no later query state can close the editor on typed text.
+  // Only signing resets it, so that no loading or error state can close the editor on typed text.
   const [isEditorReady, setIsEditorReady] = useState(false);
 
   const consultation = query.data;
@@ -40,7 +40,8 @@ export function ConsultationScreen({ route }: ScreenProps<'Consultation'>) {
   const canCreateDraft =
     !consultation && isConsultationIdOf(consultationId, userId) && query.error?.reason !== 'not_allowed';
   const isNewDraft = canCreateDraft && (consultation === null || isNetworkError(query.error));
-  if (!isEditorReady && (hasDraft || isNewDraft)) setIsEditorReady(true);
+  const isEditable = consultation?.state !== 'signed' && (isEditorReady || hasDraft || isNewDraft);
+  if (isEditable !== isEditorReady) setIsEditorReady(isEditable);
 
   useEffect(() => {
     if (!canCreateDraft) return;
@@ -48,7 +49,7 @@ export function ConsultationScreen({ route }: ScreenProps<'Consultation'>) {
     return () => clearTimeout(timer);
   }, [canCreateDraft]);
 
-  if (isEditorReady && canEdit && !hasSignedOff && consultation?.state !== 'signed') {
+  if (isEditable && canEdit && !hasSignedOff) {
     return (
       <Screen>
         <EditorView

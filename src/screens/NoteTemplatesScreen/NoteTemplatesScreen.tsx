@@ -14,7 +14,9 @@ import type { ScreenProps } from '../../navigation/routes';
 
 const TemplateCard = memo(function TemplateCard({ template }: { template: NoteTemplate }) {
   const navigation = useNavigation();
-  const lines = CONSULTATION_TEXT_FIELDS.flatMap((field) => template[field].split('\n')).map((line) => line.trim());
+  const lines = CONSULTATION_TEXT_FIELDS.flatMap((field) => template[field].split('\n')).map((line) =>
+    line.trim().replace(/:$/, ''),
+  );
   const preview = lines.filter(Boolean).join(' · ');
 
   return (

@@ -48,9 +48,7 @@ export function useClipRecorder({ stopDictation, onClip, onError }: ClipRecorder
     setIsRecording(false);
     // The automatic stop takes effect a fraction of a second after the limit, which the server enforces.
     onClip({ key, localName: name, sizeBytes, durationSeconds: Math.min(durationSeconds, LIMITS.clipDurationSeconds) });
-    if (stopReason !== 'requested') {
-      showSnackbar(t(`recording.${stopReason}`, { minuteCount: LIMITS.clipDurationSeconds / 60 }));
-    }
+    showSnackbar(t(`recording.${stopReason}`, { minuteCount: LIMITS.clipDurationSeconds / 60 }));
   }
 
   async function startRecording() {

@@ -22,7 +22,7 @@ export async function createTestClient(device, { user, proxyMode = 'connected' }
     dependencies: createDependencies(backend, device),
     proxy,
     async stop() {
-      proxy.stop();
+      await proxy.stop();
       await terminate(backend.firestore);
       await deleteApp(backend.app);
     },

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import net from 'node:net';
+import { createChannelTracker } from '../../dev/backend/createChannelTracker';
 import { LOOPBACK_HOST } from '../../dev/emulatorSettings';
 
 const SERVICES = ['auth', 'firestore', 'functions'];
@@ -10,6 +11,7 @@ const SERVICES = ['auth', 'firestore', 'functions'];
  */
 export async function startNetworkProxy(targetPorts) {
   const links = Object.fromEntries(SERVICES.map((service) => [service, { mode: 'connected', sockets: new Set() }]));
+  const channelTracker = createChannelTracker(targetPorts.firestore);
   let oneWayDelayMs = 0;
 
   function runAfterDelay(action) {
@@ -35,6 +37,7 @@ export async function startNetworkProxy(targetPorts) {
     const link = links[service];
     link.server = net.createServer((client) => {
       if (link.mode === 'cut') return client.destroy();
+      if (service === 'firestore') client.on('data', (bytes) => channelTracker.recordRequest(bytes.toString()));
       const upstream = net.connect(targetPorts[service], LOOPBACK_HOST);
       forwardBytes(link, client, upstream, false);
       forwardBytes(link, upstream, client, true);
@@ -58,9 +61,10 @@ export async function startNetworkProxy(targetPorts) {
     setRoundTripDelay(delayMs) {
       oneWayDelayMs = delayMs / 2;
     },
-    stop() {
+    async stop() {
       setMode('cut');
       for (const link of Object.values(links)) link.server.close();
+      await channelTracker.terminateChannels();
     },
   };
 }

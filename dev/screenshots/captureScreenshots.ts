@@ -2,8 +2,9 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { chromium } from 'playwright-core';
 import which from 'which';
-import type { AdminConnection } from '../backend/connectAdmin';
+import { connectAdmin } from '../backend/connectAdmin';
 import { BUILD_DIRECTORY } from '../backend/paths';
+import type { EmulatorPorts } from '../emulatorSettings';
 import { runTour } from './runTour';
 import type { Tour } from './Tour';
 import { VARIANTS } from './variants';
@@ -19,9 +20,10 @@ const TOUR_DIRECTORY = path.join(__dirname, 'tours');
 /** Saves the selected tours' screenshots under build/screenshots/{variant}. Returns the number of failed runs. */
 export async function captureScreenshots(
   previewUrl: string,
-  admin: AdminConnection,
+  ports: EmulatorPorts,
   selection: ScreenshotSelection,
 ): Promise<number> {
+  const admin = connectAdmin(ports);
   const allTourNames = (await readdir(TOUR_DIRECTORY)).map((fileName) => path.parse(fileName).name);
   const browser = await chromium.launch({
     executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
@@ -39,7 +41,7 @@ export async function captureScreenshots(
     for (const tourName of selection.tourNames.length > 0 ? selection.tourNames : allTourNames) {
       try {
         const { tour }: { tour: Tour } = await import(path.join(TOUR_DIRECTORY, `${tourName}.ts`));
-        await runTour(tourName, tour, { browser, admin, previewUrl, variant, outputDirectory });
+        await runTour(tourName, tour, { browser, admin, previewUrl, ports, variant, outputDirectory });
         console.log(`ok ${variantName}/${tourName}`);
       } catch (error) {
         failureCount += 1;

@@ -2,6 +2,8 @@ import path from 'node:path';
 import type { Browser, Page } from 'playwright-core';
 import { createI18n } from '../../src/i18n/createI18n';
 import type { AdminConnection } from '../backend/connectAdmin';
+import { createChannelTracker } from '../backend/createChannelTracker';
+import type { EmulatorPorts } from '../emulatorSettings';
 import { MAIN_PRACTICE } from '../seed/seedPractices';
 import type { Tour, TourContext } from './Tour';
 import type { Variant } from './variants';
@@ -10,6 +12,7 @@ export interface TourSettings {
   browser: Browser;
   admin: AdminConnection;
   previewUrl: string;
+  ports: EmulatorPorts;
   variant: Variant;
   outputDirectory: string;
 }
@@ -38,6 +41,8 @@ export async function runTour(name: string, tour: Tour, settings: TourSettings):
   const page = await settings.browser.newPage({ viewport, locale, deviceScaleFactor: 2 });
   const context = createTourContext(page, settings);
   const errorMessages: string[] = [];
+  const channelTracker = createChannelTracker(settings.ports.firestore);
+  page.on('request', (request) => channelTracker.recordRequest(request.url()));
   page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
   page.on('console', (message) => {
     // Chromium itself logs each refused or offline request, which a tour may cause on purpose.
@@ -49,6 +54,7 @@ export async function runTour(name: string, tour: Tour, settings: TourSettings):
     const devToolsSession = await page.context().newCDPSession(page);
     await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
     const url = new URL(settings.previewUrl);
+    url.searchParams.set('ports', JSON.stringify(settings.ports));
     url.searchParams.set('appearance', appearance);
     if (tour.login) url.searchParams.set('login', tour.login);
     await page.goto(url.href, { timeout: BUNDLE_TIMEOUT_MS });
@@ -59,5 +65,6 @@ export async function runTour(name: string, tour: Tour, settings: TourSettings):
     errorMessages.push(String(error));
   }
   await page.close();
+  await channelTracker.terminateChannels();
   if (errorMessages.length > 0) throw new Error(errorMessages.join('\n'));
 }

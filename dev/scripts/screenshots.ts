@@ -23,8 +23,11 @@ async function main() {
     const admin = connectAdmin(backend.ports);
     await seedAll(admin);
     await waitForTriggers(admin.firestore);
-    const previewUrl = `http://${LOOPBACK_HOST}:${previewPort}/?ports=${JSON.stringify(backend.ports)}`;
-    const failureCount = await captureScreenshots(previewUrl, admin, { tourNames, variantNames: values.variant });
+    const previewUrl = `http://${LOOPBACK_HOST}:${previewPort}`;
+    const failureCount = await captureScreenshots(previewUrl, backend.ports, {
+      tourNames,
+      variantNames: values.variant,
+    });
     process.exitCode = failureCount > 0 ? 1 : 0;
   } finally {
     stopMetro();

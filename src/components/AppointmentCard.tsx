@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePermission, usePractice } from '../auth/PracticeContext';
 import { useAppointmentCacheWriter } from '../hooks/appointmentActions';
+import { capitalizeText } from '../i18n/capitalizeText';
 import { useLocale } from '../i18n/LocaleProvider';
 import { useFormatters } from '../i18n/useFormatters';
 import { AppointmentStateBadge, getAppointmentTone } from './AppointmentStateBadge';
@@ -44,7 +45,7 @@ export const AppointmentCard = memo(function AppointmentCard({
   const { start, state, patientName } = appointment;
   const time = formatTime(start);
   const duration = t('duration', { minutes: appointment.durationMin });
-  const title = isInPatientFile ? formatDate(start, 'weekdayDate') : patientName || t('common:patient');
+  const title = isInPatientFile ? capitalizeText(formatDate(start, 'weekdayDate')) : patientName || t('common:patient');
   const description = [appointment.type, !isOwnAppointment && providerName].filter(Boolean).join(' · ');
   const timeColumnWidth = useLocale().is24Hour ? 46 : 72;
   const isConfirmInline = width / fontScale - timeColumnWidth >= MIN_INLINE_CONFIRM_WIDTH;

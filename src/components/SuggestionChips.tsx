@@ -18,5 +18,5 @@ export function SuggestionChips<Values extends FieldValues, Output>({
 }: SuggestionChipsProps<Values, Output>) {
   const { field } = useController({ control, name });
   const options = suggestions.map((value) => ({ value, label: suffix ? `${value} ${suffix}` : value }));
-  return <ChipGroup<string> isScrollable options={options} value={field.value} onChange={field.onChange} />;
+  return <ChipGroup<string> options={options} value={field.value} onChange={field.onChange} />;
 }

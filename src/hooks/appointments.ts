@@ -6,6 +6,7 @@ import {
   getWeekRange,
   hasPracticeWideScope,
   isAppointmentProvider,
+  MINUTE_MS,
   type Appointment,
   type CalendarDate,
   type Instant,
@@ -22,9 +23,8 @@ import {
   buildWeekAppointmentsQuery,
 } from '../api/appointments';
 import { usePermission, usePractice } from '../auth/PracticeContext';
-import type { QuerySettings } from '../offline/cache/useCachedQuery';
 import { useMembers } from './practices';
-import { useToday } from './time';
+import { useClockValue, useToday } from './time';
 import { usePagedQuery } from './usePagedQuery';
 import { useRemoteQuery } from './useRemoteQuery';
 
@@ -37,19 +37,19 @@ function useTodayStart(): Instant {
   return getDayRange(useToday(), usePractice().practice.timezone).start;
 }
 
-export function useAppointment(appointmentId: string, settings?: QuerySettings) {
-  return useRemoteQuery(buildAppointmentQuery(appointmentId), settings);
+export function useAppointment(appointmentId: string) {
+  return useRemoteQuery(buildAppointmentQuery(appointmentId));
 }
 
 /** Returns the appointments of the week that contains `date`. */
-export function useWeekAppointments(date: CalendarDate, settings?: QuerySettings) {
+export function useWeekAppointments(date: CalendarDate) {
   const { membership, practice } = usePractice();
-  return useRemoteQuery(buildWeekAppointmentsQuery(membership, getWeekRange(date, practice.timezone)), settings);
+  return useRemoteQuery(buildWeekAppointmentsQuery(membership, getWeekRange(date, practice.timezone)));
 }
 
 /**
  * Returns the pending appointments from the start of today, paged, and their total `count`. When they exceed the
- * loaded rows the server counts them, again after each change to those rows or to `weekAppointments`.
+ * loaded rows the server counts them: once a minute, and after each change to those rows or to `weekAppointments`.
  */
 export function usePendingAppointments(weekAppointments: Appointment[] | undefined) {
   const { membership } = usePractice();
@@ -65,9 +65,10 @@ export function usePendingAppointments(weekAppointments: Appointment[] | undefin
     [pageQuery.data, todayStart],
   );
 
+  const minuteId = useClockValue((now) => hasMore && String(Math.floor(now / MINUTE_MS)));
   useEffect(() => {
     if (hasMore) void refetchCount();
-  }, [hasMore, rows, weekAppointments, refetchCount]);
+  }, [hasMore, minuteId, rows, weekAppointments, refetchCount]);
 
   const rowCount = rows?.length ?? 0;
   return { ...pageQuery, data: rows, count: hasMore ? Math.max(serverCount, rowCount) : rowCount };

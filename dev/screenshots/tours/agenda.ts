@@ -19,8 +19,9 @@ export const tour: Tour = {
     await waitForText('Lucía Fernández');
     await saveScreenshot('agenda-day');
     await swipeLeft(page.getByRole('button', { name: /^10:00, Lucía Fernández/ }));
-    await page.getByRole('button', { name: t('appointment:actions.cancel'), exact: true }).waitFor();
     await saveScreenshot('agenda-swipe');
+    await pressControl(t('appointment:actions.cancel'));
+    await pressControl(t('appointment:cancellation.keep'));
 
     await pressControl(t('agenda:periods.week'), 'radio');
     await saveScreenshot('agenda-week');

@@ -65,8 +65,8 @@ export const agenda = defineTranslations({
     book: 'Agendar uma consulta',
     newAppointment: 'Novo agendamento',
     empty: {
-      day: 'Nenhum agendamento neste dia',
-      week: 'Nenhum agendamento nesta semana',
+      day: 'Nada agendado neste dia',
+      week: 'Nada agendado nesta semana',
       pending: 'Nada mais a confirmar',
     },
   },

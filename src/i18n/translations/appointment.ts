@@ -114,11 +114,11 @@ export const appointment = defineTranslations({
     visits: {
       upcoming: 'Próximas',
       past: 'Anteriores',
-      empty: 'Aún no hay visitas',
-      book: 'Reservar una visita',
-      nextToday: 'Próxima visita hoy, {{time}}',
-      nextTomorrow: 'Próxima visita mañana, {{time}}',
-      nextOnDate: 'Próxima visita el {{date}}, {{time}}',
+      empty: 'Aún no hay citas',
+      book: 'Reservar una cita',
+      nextToday: 'Próxima cita hoy, {{time}}',
+      nextTomorrow: 'Próxima cita mañana, {{time}}',
+      nextOnDate: 'Próxima cita el {{date}}, {{time}}',
     },
   },
   pt: {
@@ -167,18 +167,18 @@ export const appointment = defineTranslations({
     },
     outOfScope: {
       title: 'Este paciente não está atribuído a você',
-      message: 'Um titular precisa transferir o prontuário para que você possa abri-lo.',
+      message: 'Um responsável pela clínica precisa transferir o prontuário para que você possa abri-lo.',
       pendingMessage:
-        'Se ainda não tiver nutricionista, será atribuído a você ao confirmar. Caso contrário, um titular precisa transferir o prontuário.',
+        'Se ainda não tiver nutricionista, será atribuído a você ao confirmar. Caso contrário, um responsável pela clínica precisa transferir o prontuário.',
     },
     visits: {
-      upcoming: 'Próximas',
+      upcoming: 'Próximos',
       past: 'Anteriores',
-      empty: 'Nenhuma visita ainda',
-      book: 'Agendar uma visita',
-      nextToday: 'Próxima visita hoje, {{time}}',
-      nextTomorrow: 'Próxima visita amanhã, {{time}}',
-      nextOnDate: 'Próxima visita em {{date}}, {{time}}',
+      empty: 'Nenhum agendamento ainda',
+      book: 'Agendar uma consulta',
+      nextToday: 'Próxima consulta hoje, {{time}}',
+      nextTomorrow: 'Próxima consulta amanhã, {{time}}',
+      nextOnDate: 'Próxima consulta em {{date}}, {{time}}',
     },
   },
 });

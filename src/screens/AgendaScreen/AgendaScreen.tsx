@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { getWeekStart } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { usePermission } from '../../auth/PracticeContext';
 import { ActionButton } from '../../components/ActionButton';
 import { AppointmentCard } from '../../components/AppointmentCard';
@@ -22,11 +22,15 @@ import { useStyles } from './styles';
 import { useAgendaData } from './useAgendaData';
 import { useAgendaSelection } from './useAgendaSelection';
 
+/** In a shorter window the empty state's button would lie under the action button, which does the same. */
+const MIN_EMPTY_ACTION_WINDOW_HEIGHT = 760;
+
 export function AgendaScreen() {
   const { t } = useTranslation(['agenda', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
+  const isWindowTall = useWindowDimensions().height >= MIN_EMPTY_ACTION_WINDOW_HEIGHT;
   const getMemberName = useMemberNames();
   const canBook = usePermission('schedule.edit');
   const today = useToday();
@@ -43,7 +47,11 @@ export function AgendaScreen() {
       action={{ label: t('showAll'), onPress: selection.togglePendingFilter }}
     />
   ) : (
-    <EmptyState icon="calendar-blank-outline" title={t(`empty.${period}`)} action={canBook ? bookAction : undefined} />
+    <EmptyState
+      icon="calendar-blank-outline"
+      title={t(`empty.${period}`)}
+      action={canBook && isWindowTall ? bookAction : undefined}
+    />
   );
 
   function renderRow({ item: row }: { item: AgendaRow }) {

@@ -1,6 +1,6 @@
 import { getPatientName, type Appointment, type Patient } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppointmentStateBadge } from '../../components/AppointmentStateBadge';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
@@ -32,7 +32,6 @@ interface AppointmentDetailsCardProps {
 export function AppointmentDetailsCard({ appointment, patient }: AppointmentDetailsCardProps) {
   const { t } = useTranslation(['appointment', 'common']);
   const { formatDate } = useFormatters();
-  const { fontScale } = useWindowDimensions();
   const formatTimeRange = useTimeRangeFormatter();
   const formatDemographics = useDemographicsFormatter();
   const getMemberName = useMemberNames();
@@ -50,7 +49,7 @@ export function AppointmentDetailsCard({ appointment, patient }: AppointmentDeta
       <View style={styles.patientRow}>
         <Avatar name={patientName} size={48} />
         <View style={styles.patientSummary}>
-          <View style={[styles.patientText, { flexBasis: 140 * fontScale }]}>
+          <View style={styles.patientText}>
             <AppText variant="heading">{patientName || t('common:patient')}</AppText>
             {demographics !== '' && <AppText variant="caption">{demographics}</AppText>}
           </View>

@@ -10,37 +10,22 @@ export function PermissionPrompt() {
   const styles = useStyles();
   const { showError } = useSnackbar();
   const { status, requestPermission, openSettings } = useNotificationPermission();
+  if (status === undefined || status === 'granted') return null;
 
-  if (status === 'requestable') {
-    return (
-      <Notice
-        icon="bell-ring-outline"
-        tone="textSecondary"
-        title={t('permission.title')}
-        message={t('permission.message')}
-      >
-        <Button
-          isCompact
-          label={t('permission.request')}
-          onPress={() => requestPermission().catch(showError)}
-          style={styles.permissionButton}
-        />
-      </Notice>
-    );
-  }
-  if (status !== 'denied') return null;
+  const isDenied = status === 'denied';
+  const enableAlerts = isDenied ? openSettings : requestPermission;
   return (
     <Notice
-      icon="bell-off-outline"
+      icon={isDenied ? 'bell-off-outline' : 'bell-ring-outline'}
       tone="textSecondary"
-      title={t('permission.deniedTitle')}
-      message={t('permission.deniedMessage')}
+      title={t(isDenied ? 'permission.deniedTitle' : 'permission.title')}
+      message={t(isDenied ? 'permission.deniedMessage' : 'permission.message')}
     >
       <Button
         isCompact
-        variant="secondary"
-        label={t('common:actions.openSettings')}
-        onPress={() => openSettings().catch(showError)}
+        variant={isDenied ? 'secondary' : 'primary'}
+        label={t(isDenied ? 'common:actions.openSettings' : 'permission.request')}
+        onPress={() => enableAlerts().catch(showError)}
         style={styles.permissionButton}
       />
     </Notice>

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
 import { createDocument, listDocuments } from '../support/admin';
 import { createSyncedPractice } from '../support/createSyncedPractice';
@@ -30,11 +30,12 @@ function extractFirstPageText(bytes) {
   return extractPdfPages({ base64: Buffer.from(bytes).toString('base64') })[0].text;
 }
 
-test('the PDF of an open plan is in the patient’s one-to-one chat after at most 3 taps', async () => {
+test('the PDF of an open plan is in the patient’s one-to-one chat after 2 taps', async () => {
   const app = await renderOpenPlan();
-  const tappedButtons = ['PDF', 'Send in chat'];
+  const pressSpy = jest.spyOn(fireEvent, 'press');
 
-  for (const name of tappedButtons) await pressButton(name);
+  await pressButton('PDF');
+  await pressButton('Send in chat');
 
   const message = await waitUntil(async () => {
     const conversations = await listDocuments('conversations', { practiceId: practice.practiceId });
@@ -46,7 +47,7 @@ test('the PDF of an open plan is in the patient’s one-to-one chat after at mos
   const response = await fetch(await app.dependencies.mediaStore.getUrl(message.fileKey));
   expect(extractFirstPageText(await response.arrayBuffer())).toContain('Salt ≤ 5 g');
   expect(await screen.findByRole('button', { name: new RegExp(message.fileName) })).toBeOnTheScreen();
-  expect(tappedButtons.length).toBeLessThanOrEqual(3);
+  expect(pressSpy).toHaveBeenCalledTimes(2);
 });
 
 test('shares the progress report in the app’s language', async () => {

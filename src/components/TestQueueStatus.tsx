@@ -46,7 +46,8 @@ export function TestQueueStatus({ item: { id, refusal, payload }, onDiscard }: T
     onDiscard?.();
   }
 
-  const state = refusal ? 'refused' : progress === undefined ? 'queued' : 'uploading';
+  const transferState = progress === undefined ? 'queued' : 'uploading';
+  const state = refusal ? 'refused' : transferState;
   return (
     <View style={styles.container}>
       <Badge label={t(`queue.${state}`)} {...BADGES[state]} />

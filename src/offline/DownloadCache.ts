@@ -62,7 +62,7 @@ export class DownloadCache {
 
   private async findOrDownload(key: string, accessScope: string): Promise<string> {
     const { device, mediaStore, clock } = this.dependencies;
-    const localName = this.buildLocalName(key);
+    const localName = `${this.buildDirectoryName(key)}/file`;
     const isRequested = (entry: IndexEntry) => entry.key === key && entry.accessScope === accessScope;
     const usedEntries = await this.updateIndex((entries) => [...omitKey(entries, key), ...entries.filter(isRequested)]);
     if (usedEntries.some(isRequested) && (await device.files.exists(localName))) return localName;
@@ -76,7 +76,7 @@ export class DownloadCache {
     if (entries.some((other) => other.key === key)) return localName;
 
     // The user signed out or lost access during the download.
-    await device.files.remove(localName);
+    await device.files.removeDirectory(this.buildDirectoryName(key));
     throw new Error(`The copy of key "${key}" was evicted during its download`);
   }
 
@@ -99,7 +99,7 @@ export class DownloadCache {
       const storedEntries = await this.readIndex(indexName);
       const entries = this.applyLimits(applyChange(storedEntries));
       for (const { key } of storedEntries) {
-        if (!entries.some((entry) => entry.key === key)) await files.remove(this.buildLocalName(key));
+        if (!entries.some((entry) => entry.key === key)) await files.removeDirectory(this.buildDirectoryName(key));
       }
       const json = JSON.stringify(entries);
       if (json !== JSON.stringify(storedEntries))
@@ -121,7 +121,8 @@ export class DownloadCache {
     return isWithinLimits ? entries : this.applyLimits(entries.slice(1));
   }
 
-  private buildLocalName(key: string): string {
+  /** Each key has a directory, so that eviction also deletes the partial file of an interrupted download. */
+  private buildDirectoryName(key: string): string {
     return buildDownloadName(this.userId, `media/${key}`);
   }
 }

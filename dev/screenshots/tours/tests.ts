@@ -1,5 +1,11 @@
 import type { Tour, TourContext } from '../Tour';
 
+const DENIED_RESPONSE = {
+  status: 403,
+  headers: { 'Access-Control-Allow-Origin': '*' },
+  json: { error: { status: 'PERMISSION_DENIED' } },
+};
+
 async function chooseFile({ page, t, pressControl }: TourContext, buffer: Buffer): Promise<void> {
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(t('files:sources.files'))]);
   await fileChooser.setFiles({ name: 'results.png', mimeType: 'image/png', buffer });
@@ -29,7 +35,7 @@ export const tour: Tour = {
     const imageBytes = await page.screenshot();
     await pressControl(t('common:actions.back'));
 
-    // The new test is never sent, so the seeded data is unchanged.
+    // The new test is never stored, so the seeded data is unchanged.
     await page.context().setOffline(true);
     await pressControl(t('tests:add'));
     await pressControl(t('common:actions.save'));
@@ -59,5 +65,10 @@ export const tour: Tour = {
     await pressControl(t('common:actions.save'));
     await waitForText(t('tests:queue.queued'));
     await saveScreenshot('tests-list-offline');
+
+    await page.route('**/startMediaUpload', (route) => route.fulfill(DENIED_RESPONSE));
+    await page.context().setOffline(false);
+    await waitForText(t('tests:queue.refused'));
+    await saveScreenshot('tests-list-refused');
   },
 };

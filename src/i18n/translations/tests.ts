@@ -5,7 +5,7 @@ export const tests = defineTranslations({
     title: 'Test',
     add: 'Add test',
     edit: 'Edit test',
-    empty: { title: 'No tests yet', message: 'Lab results appear here, as values, a photo or a PDF.' },
+    empty: { title: 'No tests yet', message: 'Lab values, photos and PDFs appear here.' },
     partialList: 'Only unsent tests are shown. Earlier ones will load when you are back online.',
     valueCount_one: '{{count}} value',
     valueCount_other: '{{count}} values',

@@ -52,7 +52,11 @@ export const TestResultRow = memo(function TestResultRow({ testResult, onPress }
         </View>
         <Icon name="chevron-right" color="textSecondary" />
       </Touchable>
-      {queuedTest && <TestQueueStatus item={queuedTest} />}
+      {queuedTest && (
+        <View style={styles.queueStatus}>
+          <TestQueueStatus item={queuedTest} />
+        </View>
+      )}
     </Card>
   );
 });
@@ -62,4 +66,5 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, margin: -14, padding: 14 },
   iconCircle: { padding: 10, borderRadius: RADIUS.pill, backgroundColor: colors.control },
   text: { flex: 1, gap: 3 },
+  queueStatus: { marginLeft: 54, marginTop: -4 },
 }));

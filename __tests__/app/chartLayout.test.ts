@@ -65,7 +65,7 @@ test('selects between two entries of one day in a long series by the vertical po
 });
 
 test('keeps up to 500 points inside the plot, under distinct labels that do not overlap', () => {
-  const fractions = fc.array(fc.record({ time: fc.nat(1000), value: fc.integer({ min: 20, max: 4000 }) }), {
+  const entryLists = fc.array(fc.record({ time: fc.nat(1000), value: fc.integer({ min: 20, max: 4000 }) }), {
     minLength: 2,
     maxLength: 500,
     size: 'max',
@@ -73,7 +73,7 @@ test('keeps up to 500 points inside the plot, under distinct labels that do not 
   const spanDayCounts = fc.oneof(fc.nat(5), fc.nat(400), fc.nat(9000));
 
   fc.assert(
-    fc.property(fractions, spanDayCounts, fc.constantFrom(1, 1.4), (entries, spanDayCount, fontScale) => {
+    fc.property(entryLists, spanDayCounts, fc.constantFrom(1, 1.4), (entries, spanDayCount, fontScale) => {
       const series = entries
         .map(({ time, value }) => ({
           takenAt: Date.UTC(2001, 2, 7) + (time * spanDayCount * DAY_MS) / 1000,

@@ -5,6 +5,7 @@ export const tour: Tour = {
   async run({ page, t, pressControl, waitForText, saveScreenshot }) {
     await pressControl('10:00, Lucía Fernández');
     await waitForText(t('visitSummary:newTest', { name: 'Lipid panel' }));
+    await page.getByText('GLIM').scrollIntoViewIfNeeded();
     await saveScreenshot('visitSummary-follow-up');
     await page.getByText(t('visitSummary:parts.plan')).scrollIntoViewIfNeeded();
     await saveScreenshot('visitSummary-follow-up-end');

@@ -41,7 +41,7 @@ export function MeasurementFormActions({ form, entry, measurement }: Measurement
   function closeForm(message: string) {
     showSnackbar(message);
     allowLeaving();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   async function saveMeasurement(inputs: MeasurementFormValues) {

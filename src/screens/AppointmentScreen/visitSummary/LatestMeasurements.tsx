@@ -40,7 +40,7 @@ export function LatestMeasurements({ rows }: { rows: MeasurementRow[] }) {
     <>
       <StatCardRow>
         {statistics.slice(0, CARD_COUNT).map(({ details, ...cardProps }) => (
-          <StatCard key={cardProps.label} {...cardProps} detail={details.join('\n') || undefined} minWidth={84} />
+          <StatCard key={cardProps.label} {...cardProps} detail={details.join('\n') || undefined} />
         ))}
       </StatCardRow>
       <AppText variant="caption">{[t('measuredOn', { date: latestDate }), ...otherValues].join(' · ')}</AppText>

@@ -3,7 +3,7 @@ import type { QueryState } from '../../../offline/cache/useCachedQuery';
 import { SummaryRow } from './SummaryRow';
 
 /** Explains why `query` has no data, so that a missing part is never read as an empty one. */
-export function UnavailableRow({ caption, query }: { caption?: string; query: QueryState<unknown> }) {
+export function UnavailableRow({ caption, query }: { caption: string; query: QueryState<unknown> }) {
   const { t } = useTranslation();
 
   if (!query.error) return <SummaryRow caption={caption} icon="timer-sand" placeholder={t('loading')} />;

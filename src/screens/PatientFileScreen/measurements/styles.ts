@@ -9,5 +9,5 @@ export const styles = StyleSheet.create({
   cardHeader: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   cardTitle: { flex: 1 },
   values: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
-  value: { minWidth: '25%', paddingRight: 10 },
+  value: { minWidth: '25%', paddingRight: 16 },
 });

@@ -6,7 +6,8 @@ import { listTimeTicks, type TimeAxisSettings } from './timeTicks';
 export const PLOT_HEIGHT = 116;
 /** Keeps a selected marker inside the drawing. */
 const PLOT_INSET = 10;
-const VALUE_INTERVAL_COUNT = 2;
+const VALUE_INTERVAL_COUNT = 3;
+const MAX_VALUE_TICK_COUNT = 4;
 /** In the field's unit. It centers a flat series and keeps a change of 0.1 from filling the plot. */
 const MIN_VALUE_SPAN = 2;
 /** An upper estimate for the caption font at normal text size. */
@@ -59,6 +60,7 @@ export function buildChartLayout(series: MeasurementPoint[], settings: ChartSett
   const getY = buildValueScale(series);
   const valueTicks = getY
     .ticks(VALUE_INTERVAL_COUNT)
+    .filter((_, index, ticks) => ticks.length <= MAX_VALUE_TICK_COUNT || index % 2 === 0)
     .map((value) => ({ y: getY(value), text: formatters.formatDecimal(value) }));
   const plotLeft = Math.max(...valueTicks.map(({ text }) => estimateLabelWidth(text))) + LABEL_GAP;
 

@@ -1,8 +1,7 @@
 import { requirePermission, type RouteTable } from './RouteTable';
 
 export type TestRouteParams = {
-  /** When `fileType` is omitted, it is detected from the file. */
-  FileViewer: { fileKey: string; fileType?: 'image' | 'pdf'; title: string };
+  FileViewer: { fileKey: string; title: string };
   TestResult: { patientId: string; testId: string };
   /** `testId` is omitted for a new test. */
   TestResultForm: { patientId: string; testId?: string };

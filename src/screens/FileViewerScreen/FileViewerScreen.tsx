@@ -8,16 +8,15 @@ import type { ScreenProps } from '../../navigation/routes';
 import { ZoomableImage } from './ZoomableImage';
 
 export function FileViewerScreen({ route }: ScreenProps<'FileViewer'>) {
-  const { fileKey, fileType, title } = route.params;
+  const { fileKey, title } = route.params;
   const { PdfView } = useDependencies().device.views;
   const query = useMediaFile(fileKey);
-  const isPdf = fileType ? fileType === 'pdf' : query.data?.isPdf;
 
   return (
     <Screen>
       <ScreenHeader title={title} />
       {query.data ? (
-        <FilePreview ContentView={isPdf ? PdfView : ZoomableImage} uri={query.data.uri} label={title} />
+        <FilePreview ContentView={query.data.isPdf ? PdfView : ZoomableImage} uri={query.data.uri} label={title} />
       ) : (
         <QueryFallback query={query} />
       )}

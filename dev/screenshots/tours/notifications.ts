@@ -42,7 +42,8 @@ async function captureInbox({ page, t, pressControl, waitForText, saveScreenshot
   await saveScreenshot('notifications-denied');
 
   await page.evaluate("fakeDevice.permissions.setStatus('notifications', 'granted')");
-  await page.evaluate("fakeDevice.lifecycle.setState('active')");
+  await pressControl(t('common:actions.back'));
+  await pressControl(t('notifications:title'));
   await waitForText(t('notifications:targetUnavailable'));
   await saveScreenshot('notifications-full');
 

@@ -124,7 +124,7 @@ describe('clips', () => {
     await pressButton('Delete');
 
     await expectStored({ audioKeys: [] });
-    await waitFor(() => expect(screen.queryByText('Uploaded')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Uploaded')).not.toBeOnTheScreen());
     expect(device.player.getPlayingName()).toBeNull();
   });
 
@@ -136,7 +136,7 @@ describe('clips', () => {
 
     await screen.findByText('Signed off');
     await expectStored({ state: 'signed', audioKeys: [expect.any(String)] });
-    expect(screen.queryByRole('button', { name: /^Delete/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Delete/ })).not.toBeOnTheScreen();
   });
 
   test('discarding during a recording deletes the draft and the clip', async () => {
@@ -150,7 +150,7 @@ describe('clips', () => {
     await pressButton('Discard');
 
     await screen.findByRole('button', { name: APPOINTMENT_NAME });
-    await waitFor(() => expect(screen.queryByText('Unsigned draft')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Unsigned draft')).not.toBeOnTheScreen());
     expect(await readConsultation()).toBeUndefined();
     expect([...device.files.entries.keys()]).toEqual([]);
   });
@@ -199,7 +199,7 @@ describe('signing off', () => {
     await pressButton('Sign off');
 
     expect(await screen.findByText(/40 to 250/)).toBeOnTheScreen();
-    expect(screen.queryByText('Sign off this consultation?')).toBeNull();
+    expect(screen.queryByText('Sign off this consultation?')).not.toBeOnTheScreen();
   });
 
   test('an addendum survives a lost response and a restart, and is added once', async () => {
@@ -234,6 +234,6 @@ describe('signing off', () => {
     await openSignedConsultation('Iron review');
 
     await screen.findByText('Less tired.');
-    expect(screen.queryByRole('button', { name: 'Add addendum' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Add addendum' })).not.toBeOnTheScreen();
   });
 });

@@ -86,7 +86,7 @@ describe('drafts', () => {
     await expectStored({
       notes: expect.stringMatching(/^Signed text\.\n\nAddendum.*\nAssessment: Late assessment\.$/),
     });
-    await waitFor(() => expect(screen.queryByText('Not in the signed record')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Not in the signed record')).not.toBeOnTheScreen());
   });
 
   test('the author signs a draft after the patient is reassigned', async () => {

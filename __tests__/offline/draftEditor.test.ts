@@ -133,6 +133,21 @@ test('the list of unacknowledged saves does not grow while saves are accepted', 
   expect(outbox.store.items.get()[0].payload.unacknowledgedSaveIds).toHaveLength(1);
 });
 
+test('a lost response followed by more saves than a request can list causes no conflict', async () => {
+  const { editor, network, readConsultation } = await createPhone();
+  network.mode = 'losingResponses';
+  await storeNotes(editor, 'Save 0');
+  await expect(sendDraft(editor)).rejects.toMatchObject({ reason: 'unreachable' });
+  network.mode = 'cut';
+  for (let saveCount = 1; saveCount <= 1_010; saveCount += 1) editor.chain.appendSave(editor.fields.get());
+
+  network.mode = 'connected';
+  await storeNotes(editor, 'Last save');
+  await sendDraft(editor);
+
+  expect(await readConsultation()).toMatchObject({ notes: 'Last save', revision: 2 });
+});
+
 test('server data fills an untouched editor and never replaces typed text', async () => {
   const { editor, saveFields, readServerDraft } = await createPhone();
   await saveFields({ notes: 'Stored' });

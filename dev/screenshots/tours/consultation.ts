@@ -33,6 +33,7 @@ export const tour: Tour = {
     await saveScreenshot('consultation-recording');
     await pressControl(t('consultation:recording.stop'));
     await page.getByRole('button', { name: t('consultation:clip.play', { clip: '' }) }).scrollIntoViewIfNeeded();
+    await page.getByText(t('consultation:recording.requested')).waitFor({ state: 'detached' });
     await saveScreenshot('consultation-clip');
 
     await page.evaluate('fakeDevice.permissions.setAnswer("dictation", "denied")');

@@ -1,10 +1,10 @@
 import {
-  AppError,
   appendDictatedText,
   areDraftFieldsEqual,
   EMPTY_DRAFT_FIELDS,
   getDraftFields,
   isDraftEmpty,
+  type AppError,
   type CallableRequest,
   type CallableResponse,
   type Consultation,
@@ -53,7 +53,7 @@ export class DraftEditor {
   private partialSegment: { field: ConsultationTextField; text: string } | null = null;
   private serverDraft: Consultation | null = null;
   private observedItem: OutboxItem<'draft'> | undefined;
-  private acknowledgedSaveId: string | null = null;
+  private sentItemSaveId: string | null = null;
   private storeTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -209,7 +209,6 @@ export class DraftEditor {
   }
 
   private acknowledgeSave(saveId: string): void {
-    this.acknowledgedSaveId = saveId;
     this.isOnServer = true;
     this.conflict.set(null);
     if (!this.chain.acknowledgeSave(saveId)) this.scheduleStore();
@@ -218,7 +217,9 @@ export class DraftEditor {
   private handleSentItem(): void {
     const sentItem = this.services.outbox.lastSentItem.get();
     const draftItem = sentItem && findDraftItem([sentItem], this.identity.consultationId);
-    if (draftItem) this.acknowledgeSave(draftItem.payload.saveId);
+    if (!draftItem) return;
+    this.sentItemSaveId = draftItem.payload.saveId;
+    this.acknowledgeSave(this.sentItemSaveId);
   }
 
   private handleItemsChange(): void {
@@ -234,7 +235,7 @@ export class DraftEditor {
     }
     if (item?.refusal) this.detectConflict(item.refusal);
 
-    const isDiscardedFromOutbox = !item && previousItem?.payload.saveId !== this.acknowledgedSaveId;
+    const isDiscardedFromOutbox = !item && previousItem?.payload.saveId !== this.sentItemSaveId;
     if (isDiscardedFromOutbox && !this.hasUnstoredText) this.loadServerDraft();
   }
 }

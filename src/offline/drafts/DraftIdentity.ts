@@ -1,4 +1,4 @@
-/** The ids that a consultation keeps for its whole life. */
+/** The immutable ids of a consultation. */
 export interface DraftIdentity {
   practiceId: string;
   consultationId: string;

@@ -1,4 +1,6 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Notice } from '../../../components/Notice';
@@ -15,6 +17,14 @@ export function MicrophoneNotice({ error, onClose }: { error: MicrophoneError; o
   const { showError } = useSnackbar();
   const message = t(`microphoneErrors.${error}`);
   useAnnouncement(message);
+
+  // On a small phone this notice and the keyboard together would cover every field.
+  const closeNotice = useEffectEvent(onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = Keyboard.addListener('keyboardDidShow', () => closeNotice());
+    return () => subscription.remove();
+  }, []);
 
   return (
     <Notice icon="microphone-off" tone="warning" message={message}>

@@ -1,5 +1,17 @@
-import type { RouteTable } from './RouteTable';
+import { requirePermission, type RouteTable } from './RouteTable';
 
-export type CommunityRouteParams = Record<never, never>;
+export type CommunityRouteParams = {
+  Thread: { threadId: string };
+  NewThread: undefined;
+};
 
-export const communityRoutes: RouteTable<CommunityRouteParams> = {};
+export const communityRoutes: RouteTable<CommunityRouteParams> = {
+  Thread: {
+    isAllowed: requirePermission('community'),
+    getComponent: () => require('../../screens/ThreadScreen').ThreadScreen,
+  },
+  NewThread: {
+    isAllowed: requirePermission('community'),
+    getComponent: () => require('../../screens/NewThreadScreen').NewThreadScreen,
+  },
+};

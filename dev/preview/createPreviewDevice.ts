@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Device } from '../../src/platform/Device';
 import type { FileSource } from '../../src/platform/FilePicker';
 import { createFakeDevice } from '../fakes/createFakeDevice';
+import { BrowserPdfView } from './BrowserPdfView';
 
 function selectBrowserFile(source: FileSource): Promise<File | undefined> {
   const input = Object.assign(document.createElement('input'), {
@@ -28,6 +29,7 @@ export function createPreviewDevice(): Device {
   return {
     ...device,
     storage: AsyncStorage,
+    views: { ...device.views, PdfView: BrowserPdfView },
     filePicker: {
       async pick(source, name) {
         const file = await selectBrowserFile(source);

@@ -5,6 +5,7 @@ import { useSession } from '../auth/SessionProvider';
 import { useOwnMemberships } from '../auth/useOwnMemberships';
 import { USER_STORAGE_NAMES } from '../constants/storageNames';
 import { useMembershipPractice } from '../hooks/practices';
+import { useLocalFileCleanup } from '../hooks/useLocalFileCleanup';
 import { TimeZoneContext } from '../i18n/useFormatters';
 import { useStoredValue } from '../offline/useStoredValue';
 import { NoPracticeScreen } from '../screens/NoPracticeScreen';
@@ -21,6 +22,7 @@ function findActiveMembership(memberships: Membership[], practiceId: string | nu
 /** Renders `children` once a practice is active, and until then the screen that says why none is. */
 export function PracticeGate({ children }: PropsWithChildren) {
   const membershipsQuery = useOwnMemberships();
+  useLocalFileCleanup(membershipsQuery.data);
   const [practiceId, storePracticeId] = useStoredValue<string>(
     useSession().storage,
     USER_STORAGE_NAMES.activePracticeId,

@@ -1,15 +1,10 @@
 import { buildNameSortKey, buildSearchTokens, getPatientName } from '@sorrel/domain';
-import { firestore, readDocument } from './admin';
+import { readDocument } from './admin';
 import { createTestPractice, DEFAULT_PATIENT } from './createTestPractice';
 
 /** Like `createTestPractice`, but records are written with their derived fields, so a test waits for no trigger. */
 export async function createSyncedPractice(practiceFields = {}) {
   const testPractice = await createTestPractice(practiceFields);
-
-  async function syncMember(member) {
-    await firestore.doc(`memberships/${member.membershipId}`).update({ displayName: member.displayName });
-    return member;
-  }
 
   function createPatient(fields = {}) {
     const patient = { ...DEFAULT_PATIENT, phone: null, ...fields };
@@ -26,10 +21,8 @@ export async function createSyncedPractice(practiceFields = {}) {
     return testPractice.createAppointment({ patientId, patientName, ...fields });
   }
 
-  await syncMember(testPractice.owner);
   return {
     ...testPractice,
-    createMember: async (role, options) => syncMember(await testPractice.createMember(role, options)),
     createPatient,
     createAppointment,
   };

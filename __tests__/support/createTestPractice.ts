@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildMembershipId, DAY_MS, DEFAULT_PERMISSIONS, toInstant } from '@sorrel/domain';
-import { Timestamp } from 'firebase-admin/firestore';
-import { auth, createDocument } from './admin';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+import { auth, createDocument, firestore } from './admin';
 import { createApi } from './createApi';
 
 const DISPLAY_NAMES = { owner: 'Irene Castro', assistant: 'Marco Silva', associate: 'Priya Nair' };
@@ -26,7 +26,7 @@ export async function createTestUser({ displayName = 'Dana Brooks', ...fields } 
   return { id, email, password, displayName, api: createApi(id) };
 }
 
-/** Creates a practice with an owner. Its factories write no derived field, as the other products do. */
+/** Creates a practice with an owner. Patients and appointments lack derived fields, as the other products write them. */
 export async function createTestPractice(practiceFields = {}) {
   const practice = await createDocument('practices', {
     name: 'Riverside Nutrition',
@@ -47,7 +47,17 @@ export async function createTestPractice(practiceFields = {}) {
   async function createMember(role, { permissions = DEFAULT_PERMISSIONS[role], user, ...userFields } = {}) {
     const member = user ?? (await createTestUser({ displayName: DISPLAY_NAMES[role], ...userFields }));
     const membershipId = buildMembershipId(practiceId, member.id);
-    await createDocument('memberships', { id: membershipId, practiceId, userId: member.id, role, permissions });
+    // The derived data is written here because two triggers would otherwise contend for it, which takes seconds.
+    const membership = { practiceId, userId: member.id, role, permissions, displayName: member.displayName };
+    const batch = firestore.batch().set(firestore.doc(`memberships/${membershipId}`), membership);
+    if (permissions.includes('community')) {
+      batch.set(
+        firestore.doc(`communityMembers/${member.id}`),
+        { membershipIds: FieldValue.arrayUnion(membershipId) },
+        { merge: true },
+      );
+    }
+    await batch.commit();
     return { ...member, membershipId };
   }
 

@@ -37,8 +37,8 @@ export async function startNetworkProxy(targetPorts) {
     const link = links[service];
     link.server = net.createServer((client) => {
       if (link.mode === 'cut') return client.destroy();
-      if (service === 'firestore') client.on('data', (bytes) => channelTracker.recordRequest(bytes.toString()));
       const upstream = net.connect(targetPorts[service], LOOPBACK_HOST);
+      if (service === 'firestore') upstream.on('data', (bytes) => channelTracker.recordTraffic(bytes.toString()));
       forwardBytes(link, client, upstream, false);
       forwardBytes(link, upstream, client, true);
     });

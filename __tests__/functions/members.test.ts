@@ -1,7 +1,7 @@
 import { syncMembershipDerivedFields } from '../../functions/src/members/syncMembershipDerivedFields';
-import { firestore, readDocument } from '../support/admin';
+import { createDocument, firestore, readDocument } from '../support/admin';
 import { createServerContext } from '../support/createApi';
-import { createTestPractice } from '../support/createTestPractice';
+import { createTestPractice, createTestUser } from '../support/createTestPractice';
 import { waitUntil } from '../support/waitUntil';
 
 function expectDisplayName({ membershipId }, displayName) {
@@ -18,6 +18,25 @@ async function createUserWithTwoMemberships() {
   const [{ owner }, secondPractice] = await Promise.all([createTestPractice(), createTestPractice()]);
   return [owner, await secondPractice.createMember('associate', { user: owner })];
 }
+
+async function createMemberWithoutDerivedData() {
+  const user = await createTestUser({ displayName: 'Dana Brooks' });
+  const fields = { practiceId: 'practice', userId: user.id, role: 'associate', permissions: ['community'] };
+  const membership = await createDocument('memberships', { id: `practice_${user.id}`, ...fields });
+  return { ...user, membershipId: membership.id };
+}
+
+test('a new membership gets the display name of its user', async () => {
+  const member = await createMemberWithoutDerivedData();
+
+  await expectDisplayName(member, 'Dana Brooks');
+});
+
+test('a new membership with the community permission grants community access', async () => {
+  const member = await createMemberWithoutDerivedData();
+
+  await expectCommunityMember(member, { membershipIds: [member.membershipId] });
+});
 
 test('a changed display name reaches every membership of the user', async () => {
   const [owner, associate] = await createUserWithTwoMemberships();

@@ -17,13 +17,13 @@ function hasGlyphs(font: PdfFont, text: string): boolean {
   return Array.from(text).every((character) => font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0));
 }
 
-function selectFont(grapheme: string, textFont: PdfFont, { math, emoji }: Record<FontName, PdfFont>): FontRun {
+function selectFont(grapheme: string, textFont: PdfFont, { math, symbols, emoji }: Record<FontName, PdfFont>): FontRun {
   const visibleText = grapheme.replace(INVISIBLE_PATTERN, '');
   // The emoji font needs the invisible joiners to combine a sequence into one glyph.
   if (EMOJI_FORM_PATTERN.test(grapheme) && hasGlyphs(emoji, visibleText)) return { font: emoji, text: grapheme };
 
   for (const text of [visibleText, visibleText.normalize('NFKC')]) {
-    const font = [textFont, math, emoji].find((candidate) => hasGlyphs(candidate, text));
+    const font = [textFont, math, symbols, emoji].find((candidate) => hasGlyphs(candidate, text));
     if (font) return { font, text };
   }
   return { font: textFont, text: REPLACEMENT_CHARACTER };

@@ -4,7 +4,7 @@ export const offline = defineTranslations({
   en: {
     banner: {
       offline: 'Offline',
-      offlineDetail: 'Your work is sent when you reconnect.',
+      offlineDetail: 'Notes and messages are sent later.',
       unreachable: 'No connection',
       unreachableDetail: 'Showing what is saved on this phone.',
       refused: 'Not sent',
@@ -30,7 +30,7 @@ export const offline = defineTranslations({
   es: {
     banner: {
       offline: 'Sin conexión',
-      offlineDetail: 'Tu trabajo se enviará al reconectar.',
+      offlineDetail: 'Notas y mensajes se enviarán después.',
       unreachable: 'Sin respuesta',
       unreachableDetail: 'Se muestra lo guardado en este teléfono.',
       refused: 'Sin enviar',
@@ -64,7 +64,7 @@ export const offline = defineTranslations({
   pt: {
     banner: {
       offline: 'Off-line',
-      offlineDetail: 'Seu trabalho será enviado ao reconectar.',
+      offlineDetail: 'Anotações e mensagens serão enviadas depois.',
       unreachable: 'Sem conexão',
       unreachableDetail: 'Mostrando o que está salvo neste celular.',
       refused: 'Não enviado',

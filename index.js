@@ -11,5 +11,5 @@ const backend = createDeviceBackend(firebaseSettings, device);
 const dependencies = createDependencies(backend, device);
 
 registerBackgroundHandlers(dependencies.pushGateway.runBackgroundFetch);
-dependencies.pushGateway.resumeBackgroundFetch().catch(console.warn);
+void dependencies.pushGateway.resumeBackgroundFetch();
 registerApp(dependencies);

@@ -16,5 +16,5 @@ const backend = connectEmulators(metroHost, DEV_PORTS, (settings) => createDevic
 const dependencies = createDependencies(backend, device);
 
 registerBackgroundHandlers(dependencies.pushGateway.runBackgroundFetch);
-dependencies.pushGateway.resumeBackgroundFetch().catch(console.warn);
+void dependencies.pushGateway.resumeBackgroundFetch();
 registerApp(dependencies);

@@ -96,7 +96,8 @@ export class FirestorePushGateway implements PushGateway {
   /** Must run at launch: iOS passes a background fetch only to a task that the current process has scheduled. */
   resumeBackgroundFetch(): Promise<void> {
     return this.localTasks.run(async () => {
-      if (await this.readRegistration()) await this.device.backgroundTasks.schedule(this.runBackgroundFetch);
+      if (!(await this.readRegistration())) return;
+      await this.device.backgroundTasks.schedule(this.runBackgroundFetch).catch(console.warn);
     });
   }
 

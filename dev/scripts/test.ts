@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { checkIndexes } from '../backend/checkIndexes';
 import { startIsolatedBackend } from '../backend/startIsolatedBackend';
 
 async function main() {
@@ -11,8 +12,12 @@ async function main() {
     env: { ...process.env, SORREL_TEST_BACKEND: JSON.stringify(backend) },
   });
   await once(jestProcess, 'exit');
-  await backend.stop();
   process.exitCode = jestProcess.exitCode ?? 1;
+  await checkIndexes(backend.ports.firestore).catch((error: Error) => {
+    console.error(error.message);
+    process.exitCode = 1;
+  });
+  await backend.stop();
 }
 
 void main();

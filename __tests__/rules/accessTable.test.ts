@@ -46,6 +46,8 @@ const ACCESS_TABLE = {
   signInCodes: {},
   media: {},
   chunks: {},
+  draftTombstones: {},
+  processedMessages: {},
   undeclaredCollection: {},
   undeclaredSubcollection: {},
 };

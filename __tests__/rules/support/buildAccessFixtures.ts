@@ -77,6 +77,8 @@ export function buildAccessFixtures(userId, authorId = userId) {
     signInCodes: buildFixture(`signInCodes/${id}`, { userId }, ['userId']),
     media: buildFixture(`media/${id}`, { practiceId, uploaderId: userId }, ['practiceId', 'uploaderId']),
     chunks: buildFixture(`media/${id}/chunks/0`, { index: 0 }),
+    draftTombstones: buildFixture(`draftTombstones/discarded_${userId}`, { revision: 1, saveReceipts: [] }),
+    processedMessages: buildFixture(`conversations/${id}/processedMessages/${id}`, {}, [], { userId }),
     undeclaredCollection: buildFixture(`undeclaredCollection/${id}`, { practiceId, userId }, ['practiceId', 'userId']),
     undeclaredSubcollection: buildFixture(`users/${userId}/undeclaredSubcollection/${id}`, { userId }),
   };

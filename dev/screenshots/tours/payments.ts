@@ -5,6 +5,9 @@ export const tour: Tour = {
   login: 'owner',
   async run(context) {
     const { page, t, pressControl, fillField, waitForText, saveScreenshot } = context;
+    const pendingPayment = page.getByRole('button', {
+      name: new RegExp(`^Tom Whitaker, .*${t('payments:states.pending')}`),
+    });
 
     async function pickDate(label: string, date: string) {
       await pressControl(`${label}, `);
@@ -14,13 +17,11 @@ export const tour: Tour = {
 
     await pressControl(t('common:tabs.Payments'), 'tab');
     await waitForText(t('payments:totals.received'));
+    await pendingPayment.waitFor();
     await saveScreenshot('payments-full');
 
     await pressControl(t('payments:states.pending'), 'radio');
-    await page
-      .getByRole('button', { name: /^Tom Whitaker/ })
-      .first()
-      .click();
+    await pendingPayment.click();
     await waitForText(t('payments:openAppointment'));
     await saveScreenshot('payments-detail');
     await pressControl(t('payments:openAppointment'));

@@ -28,7 +28,7 @@ export const payments = defineTranslations({
     empty: {
       title: 'No payments in this period',
       filteredTitle: 'No payments with this status',
-      message: 'Try other filters. Payments come from the payment connection and from the computer.',
+      message: 'Try another period or status.',
       patientTitle: 'No payments yet',
       patientMessage: 'Payments come from the payment connection and from the computer.',
     },
@@ -77,7 +77,7 @@ export const payments = defineTranslations({
     empty: {
       title: 'No hay pagos en este periodo',
       filteredTitle: 'No hay pagos con este estado',
-      message: 'Prueba con otros filtros. Los pagos llegan de la conexión de pagos y del ordenador.',
+      message: 'Prueba con otro periodo o estado.',
       patientTitle: 'Aún no hay pagos',
       patientMessage: 'Los pagos llegan de la conexión de pagos y del ordenador.',
     },
@@ -126,7 +126,7 @@ export const payments = defineTranslations({
     empty: {
       title: 'Nenhum pagamento neste período',
       filteredTitle: 'Nenhum pagamento com este status',
-      message: 'Tente outros filtros. Os pagamentos vêm da conexão de pagamentos e do computador.',
+      message: 'Tente outro período ou status.',
       patientTitle: 'Nenhum pagamento ainda',
       patientMessage: 'Os pagamentos vêm da conexão de pagamentos e do computador.',
     },

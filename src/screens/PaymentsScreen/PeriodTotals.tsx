@@ -7,6 +7,7 @@ import { StatCard, StatCardRow } from '../../components/StatCard';
 import { useErrorTranslator } from '../../i18n/useErrorTranslator';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { QueryState } from '../../offline/cache/useCachedQuery';
+import { useTheme } from '../../theme';
 import { listNonZeroStates, ShareBar } from './ShareBar';
 import { useStyles } from './styles';
 
@@ -14,6 +15,7 @@ export function PeriodTotals({ query: { data, error, refetch } }: { query: Query
   const { t } = useTranslation('payments');
   const { formatMoney } = useFormatters();
   const translateError = useErrorTranslator();
+  const { colors } = useTheme();
   const styles = useStyles();
 
   const errorNotice = error && (
@@ -31,7 +33,7 @@ export function PeriodTotals({ query: { data, error, refetch } }: { query: Query
     return (
       errorNotice ?? (
         <Card style={styles.totalsPlaceholder}>
-          <ActivityIndicator aria-label={t('totals.loading')} />
+          <ActivityIndicator aria-label={t('totals.loading')} color={colors.textSecondary} />
         </Card>
       )
     );

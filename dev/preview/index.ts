@@ -10,12 +10,14 @@ import { EncryptedStorage } from '../../src/offline/EncryptedStorage';
 import { connectEmulators } from '../app/connectEmulators';
 import { DEV_PORTS, LOOPBACK_HOST } from '../emulatorSettings';
 import { TEST_LOGINS } from '../seed/testLogins';
+import { applyFontScale } from './applyFontScale';
 import { createPreviewDevice } from './createPreviewDevice';
 
-/** Optional URL parameters: `login` (a role), `appearance`, and `ports` (JSON, for a backend other than the default). */
+/** Optional URL parameters: `login` (a role), `appearance`, `fontScale` and `ports` (JSON, for another backend). */
 async function startPreview() {
   const parameters = new URLSearchParams(window.location.search);
   const ports = JSON.parse(parameters.get('ports') ?? 'null') ?? DEV_PORTS;
+  applyFontScale(Number(parameters.get('fontScale') ?? 1));
   const device = createPreviewDevice();
   const backend = connectEmulators(LOOPBACK_HOST, ports, (settings) =>
     createBackend(settings, browserLocalPersistence),

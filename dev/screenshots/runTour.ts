@@ -37,7 +37,7 @@ function createTourContext(page: Page, { admin, variant, outputDirectory }: Tour
 
 /** Runs `tour` in a new browser profile. Rejects when a step fails or the page logs an error while online. */
 export async function runTour(name: string, tour: Tour, settings: TourSettings): Promise<void> {
-  const { appearance, locale, viewport, insets } = settings.variant;
+  const { appearance, fontScale = 1, locale, viewport, insets } = settings.variant;
   const page = await settings.browser.newPage({ viewport, locale, deviceScaleFactor: 2 });
   const context = createTourContext(page, settings);
   const errorMessages: string[] = [];
@@ -56,6 +56,7 @@ export async function runTour(name: string, tour: Tour, settings: TourSettings):
     const url = new URL(settings.previewUrl);
     url.searchParams.set('ports', JSON.stringify(settings.ports));
     url.searchParams.set('appearance', appearance);
+    url.searchParams.set('fontScale', String(fontScale));
     if (tour.login) url.searchParams.set('login', tour.login);
     await page.goto(url.href, { timeout: BUNDLE_TIMEOUT_MS });
     if (tour.login === 'owner') await context.pressControl(MAIN_PRACTICE.name);

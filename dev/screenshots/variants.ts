@@ -4,6 +4,7 @@ export interface Variant {
   appearance: 'dark' | 'light';
   language: Language;
   locale: string;
+  fontScale?: number;
   viewport: { width: number; height: number };
   insets: { top: number; bottom: number };
 }
@@ -15,4 +16,5 @@ export const VARIANTS: Record<string, Variant> = {
   dark: { ...REGULAR_PHONE, appearance: 'dark', language: 'en', locale: 'en-GB' },
   light: { ...REGULAR_PHONE, appearance: 'light', language: 'es', locale: 'es-ES' },
   small: { ...SMALL_PHONE, appearance: 'light', language: 'pt', locale: 'pt-BR' },
+  largeText: { ...REGULAR_PHONE, appearance: 'dark', language: 'en', locale: 'en-US', fontScale: 2 },
 };

@@ -3,6 +3,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import type { AdminConnection } from '../backend/connectAdmin';
 import { MAIN_PATIENT_ROWS } from './patientRows';
 import { seedAppointments } from './seedAppointments';
+import { seedAuditEvents } from './seedAuditEvents';
 import { seedChats } from './seedChats';
 import { seedClinicalFiles } from './seedClinicalFiles';
 import { seedCommunity } from './seedCommunity';
@@ -46,4 +47,5 @@ export async function seedAll(admin: AdminConnection): Promise<void> {
   await seedFormResponses(context);
   await seedPayments(context);
   await seedCommunity(context);
+  await seedAuditEvents(context);
 }

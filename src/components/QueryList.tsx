@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, type FlatListProps } from 'react-native';
 import type { PagedQueryState } from '../hooks/usePagedQuery';
 import type { QueryState } from '../offline/cache/useCachedQuery';
@@ -12,6 +12,7 @@ interface QueryListProps<Row> extends Omit<FlatListProps<Row>, 'data'> {
   query: QueryState<Row[]> & Partial<PagedQueryState<Row>>;
   emptyState: ReactElement;
   hasActionButton?: boolean;
+  ref?: Ref<FlatList<Row>>;
 }
 
 function getRowId(row: { id: string }): string {

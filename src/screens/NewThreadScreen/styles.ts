@@ -1,3 +1,3 @@
 import { StyleSheet } from 'react-native';
 
-export const styles = StyleSheet.create({ bodyInput: { minHeight: 180, maxHeight: 280 } });
+export const styles = StyleSheet.create({ bodyInput: { minHeight: 160, maxHeight: 180 } });

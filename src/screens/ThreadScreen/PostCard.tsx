@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { PostByline } from '../../components/community/PostByline';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import type { Post } from '../../hooks/community';
+import { useTheme } from '../../theme';
 import { useStyles } from './styles';
 import { usePostMenu } from './usePostMenu';
 
@@ -17,6 +18,7 @@ interface PostCardProps {
 
 export const PostCard = memo(function PostCard({ post, onDeleted }: PostCardProps) {
   const { t } = useTranslation(['community', 'common']);
+  const { colors } = useTheme();
   const styles = useStyles();
   const { options, isReported, isPending } = usePostMenu(post, onDeleted);
   const authorName = post.authorName || t('common:colleague');
@@ -26,7 +28,7 @@ export const PostCard = memo(function PostCard({ post, onDeleted }: PostCardProp
     <Card>
       <PostByline post={post}>
         {isPending ? (
-          <ActivityIndicator style={styles.menuSpinner} />
+          <ActivityIndicator color={colors.textSecondary} style={styles.menuSpinner} />
         ) : (
           <OverflowMenu
             title={isThread ? t('thread') : authorName}

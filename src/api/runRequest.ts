@@ -37,18 +37,30 @@ export function toAppError(error: unknown): AppError {
   return new AppError(reason ?? REASONS_BY_CODE[code] ?? 'unknown', error.message, details);
 }
 
-/** Runs a network request with a timeout, or rejects without starting it when offline. Rejects only with `AppError`. */
+/**
+ * Runs a network request until it settles, times out or the device goes offline. Does not start it when offline.
+ * Rejects only with `AppError`.
+ */
 export async function runRequest<Result>(
   sendRequest: () => Promise<Result>,
   timeoutMs = REQUEST_TIMEOUT_MS,
 ): Promise<Result> {
   if (!onlineManager.isOnline()) throw new AppError('offline', 'The device has no network connection');
+  let unsubscribe = () => {};
+  // A request on a lost connection would otherwise block its outbox queue until the timeout, even after reconnecting.
+  const disconnection = new Promise<never>((_, reject) => {
+    unsubscribe = onlineManager.subscribe((isOnline) => {
+      if (!isOnline) reject(new AppError('unreachable', 'The device went offline during the request'));
+    });
+  });
   try {
-    return await pTimeout(sendRequest(), {
+    return await pTimeout(Promise.race([sendRequest(), disconnection]), {
       milliseconds: timeoutMs,
       message: new AppError('timeout', `No response within ${timeoutMs} ms`),
     });
   } catch (error) {
     throw toAppError(error);
+  } finally {
+    unsubscribe();
   }
 }

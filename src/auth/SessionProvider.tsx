@@ -1,13 +1,13 @@
 import { useEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { QueryClientProvider } from '@tanstack/react-query';
+import { createMessage } from '../api/chat';
 import { createRequiredContext } from '../dependencies/createRequiredContext';
 import { useDependencies } from '../dependencies/DependenciesContext';
 import { useNetworkMonitor } from '../offline/connectivity';
 import { useDeviceStorage } from '../offline/useDeviceStorage';
 import type { Session } from './openSession';
 import { SessionController } from './SessionController';
-import { useSessionResumption } from './useSessionResumption';
 
 interface ActiveSession extends Session {
   /** True when the session was opened at launch, without entering credentials. */
@@ -29,7 +29,10 @@ export function SessionProvider({ renderSignedOut, children }: SessionProviderPr
   const dependencies = useDependencies();
   const deviceStorage = useDeviceStorage();
   const { showBoundary } = useErrorBoundary();
-  const controller = useMemo(() => new SessionController(dependencies, deviceStorage), [dependencies, deviceStorage]);
+  const controller = useMemo(
+    () => new SessionController({ ...dependencies, createMessage }, deviceStorage),
+    [dependencies, deviceStorage],
+  );
   const state = useSyncExternalStore(controller.state.subscribe, controller.state.get);
   const session = useMemo(
     () =>
@@ -41,7 +44,6 @@ export function SessionProvider({ renderSignedOut, children }: SessionProviderPr
 
   useNetworkMonitor();
   useEffect(() => controller.start(showBoundary), [controller, showBoundary]);
-  useSessionResumption(session);
 
   if (state.status === 'signedOut') return renderSignedOut(state.expiredEmail);
   if (!session) return null;

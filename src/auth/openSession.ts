@@ -1,11 +1,11 @@
 import type { Account } from '../api/account';
 import { buildUserPrefix } from '../constants/storageNames';
-import type { AppDependencies } from '../dependencies/AppDependencies';
 import { CacheStorage } from '../offline/cache/CacheStorage';
 import { RemoteCache } from '../offline/cache/RemoteCache';
 import { EncryptedStorage } from '../offline/EncryptedStorage';
 import { createOutboxTransport } from '../offline/outbox/handlers';
 import { Outbox } from '../offline/outbox/Outbox';
+import type { SessionDependencies } from '../offline/outbox/OutboxHandler';
 import { OutboxStore } from '../offline/outbox/OutboxStore';
 
 /** A signed-in user and their data on this device. */
@@ -16,7 +16,7 @@ export interface Session extends Account {
 }
 
 /** Loads the stored cache index and outbox of `account`. Makes no request. */
-export async function openSession(dependencies: AppDependencies, account: Account): Promise<Session> {
+export async function openSession(dependencies: SessionDependencies, account: Account): Promise<Session> {
   const storage = new EncryptedStorage(dependencies.device, buildUserPrefix(account.userId));
   const cacheStorage = new CacheStorage(storage);
   const outboxStore = new OutboxStore(storage, dependencies.clock);

@@ -1,5 +1,5 @@
 import type { Membership } from '@sorrel/domain';
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { buildOwnMembershipsQuery } from '../api/practices';
 import { useCachedQuery, type QueryState } from '../offline/cache/useCachedQuery';
 import { getAccessScope } from './accessScope';
@@ -10,10 +10,9 @@ export function useOwnMemberships(): QueryState<Membership[]> {
   const { cache, userId } = useSession();
   const memberships = useCachedQuery(cache, buildOwnMembershipsQuery(userId));
 
-  useEffect(() => {
-    if (!memberships.data) return;
-    const currentScopes = memberships.data.map(getAccessScope);
-    void cache.evict(({ accessScope }) => typeof accessScope === 'string' && !currentScopes.includes(accessScope));
+  // A layout effect, so that the cache accepts a new scope before any screen's effect writes to it.
+  useLayoutEffect(() => {
+    if (memberships.data) void cache.retainScopes(memberships.data.map(getAccessScope));
   }, [cache, memberships.data]);
 
   return memberships;

@@ -4,10 +4,12 @@ import {
   getDateRange,
   getWeekRange,
   hasPermission,
+  hasPracticeWideScope,
   MINUTE_MS,
   type Appointment,
   type Instant,
   type Membership,
+  type Patient,
 } from '@sorrel/domain';
 import { useEffect, useMemo } from 'react';
 import { buildPastVisitsQuery, buildUpcomingVisitsQuery, buildWeekAppointmentsQuery } from '../api/appointments';
@@ -20,8 +22,10 @@ import {
   buildPlansQuery,
   buildSignedConsultationsQuery,
   buildTestResultsQuery,
+  PATIENT_KEY,
 } from '../api/patientFile';
-import type { RemoteQuery } from '../api/remoteQuery';
+import { buildPatientListQuery } from '../api/patients';
+import type { Page, RemoteQuery } from '../api/remoteQuery';
 import { usePractice } from '../auth/PracticeContext';
 import { useIsOnline } from '../offline/connectivity';
 import { useClockValue, useToday } from './time';
@@ -55,6 +59,17 @@ function listFileQueries(
     buildOwnDraftsQuery(membership.userId, 'patientId', patientId),
     buildConsultationQuery(buildConsultationId(id, membership.userId), patientId),
   ];
+}
+
+/** No listener reports the reassignment of a patient whose file is closed. The denial of this fetch evicts the file. */
+async function revalidateCachedPatients(cache: ReturnType<typeof useCache>, membership: Membership): Promise<void> {
+  const patients = await cache.listData<Patient | null>(PATIENT_KEY);
+  const queries: RemoteQuery<unknown>[] = patients.flatMap((patient) => (patient ? buildPatientQuery(patient.id) : []));
+  for (const isArchived of [false, true]) {
+    const [page] = await cache.listData<Page<Patient>>(buildPatientListQuery(membership, isArchived, PAGE_SIZE).key);
+    if (page) queries.push(buildPatientListQuery(membership, isArchived, page.rowLimit));
+  }
+  await Promise.allSettled(queries.map((query) => cache.fetchQuery(query, MAX_AGE_MS)));
 }
 
 /** Caches the files of the user's own patients for today and tomorrow, one patient at a time in agenda order. */
@@ -97,6 +112,7 @@ export function usePatientFilePrefetch(isAgendaPainted: boolean): void {
         // The next pass repeats a failed fetch.
         if (!isCancelled) await fetchFile(appointment).catch(() => {});
       }
+      if (!isCancelled && !hasPracticeWideScope(membership)) await revalidateCachedPatients(cache, membership);
     }
 
     void fetchFiles();

@@ -1,5 +1,5 @@
 import type { Membership } from '@sorrel/domain';
-import { useCallback, useMemo, type PropsWithChildren } from 'react';
+import { useCallback, useEffect, useMemo, type PropsWithChildren } from 'react';
 import { PracticeContext, type ActivePractice } from '../auth/PracticeContext';
 import { useSession } from '../auth/SessionProvider';
 import { useOwnMemberships } from '../auth/useOwnMemberships';
@@ -13,7 +13,7 @@ import { PracticeLoadingScreen } from '../screens/PracticeLoadingScreen';
 import { PracticePickerScreen } from '../screens/PracticePickerScreen';
 import { NavigationShell } from './NavigationShell';
 
-function findActiveMembership(memberships: Membership[], practiceId: string | null): Membership | undefined {
+function findActiveMembership(memberships: Membership[], practiceId?: string | null): Membership | undefined {
   return memberships.length === 1
     ? memberships[0]
     : memberships.find((membership) => membership.practiceId === practiceId);
@@ -29,10 +29,17 @@ export function PracticeGate({ children }: PropsWithChildren) {
   );
   // A failed write only means that the picker appears again at the next launch.
   const selectPractice = useCallback((id: string) => void storePracticeId(id).catch(console.warn), [storePracticeId]);
-  if (practiceId === undefined) return null;
-
   const memberships = membershipsQuery.data;
   const membership = memberships && findActiveMembership(memberships, practiceId);
+
+  // Storing a sole practice keeps its screens mounted when the user joins another.
+  useEffect(() => {
+    if (membership && practiceId !== undefined && practiceId !== membership.practiceId) {
+      selectPractice(membership.practiceId);
+    }
+  }, [membership, practiceId, selectPractice]);
+
+  if (practiceId === undefined) return null;
   if (!membership) {
     return (
       <NavigationShell>

@@ -6,19 +6,23 @@ import type { EncryptedStorage } from './EncryptedStorage';
  * The setter updates the state at once and rejects when the write fails.
  */
 export function useStoredValue<Value>(storage: EncryptedStorage, name: string) {
-  const [value, setValue] = useState<Value | null>();
+  const [entry, setEntry] = useState<{ name: string; value: Value | null }>();
 
   useEffect(() => {
-    storage.read<Value>(name).then(setValue, () => setValue(null));
+    void storage
+      .read<Value>(name)
+      .catch(() => null)
+      // A value set during the read is newer than the stored one.
+      .then((value) => setEntry((current) => (current?.name === name ? current : { name, value })));
   }, [storage, name]);
 
   const storeValue = useCallback(
     (nextValue: Value) => {
-      setValue(nextValue);
+      setEntry({ name, value: nextValue });
       return storage.write(name, nextValue);
     },
     [storage, name],
   );
 
-  return [value, storeValue] as const;
+  return [entry?.name === name ? entry.value : undefined, storeValue] as const;
 }

@@ -24,6 +24,8 @@ const DEFAULT_LIMITS = { entrySize: 700_000, totalSize: 8_000_000, entryCount: 8
 export class CacheStorage {
   /** By key hash, least recently used first. */
   private readonly entries = new Map<string, IndexEntry>();
+  /** The storage names whose latest write failed. */
+  private readonly outdatedNames = new Set<string>();
   private isIndexChanged = false;
 
   constructor(
@@ -34,9 +36,10 @@ export class CacheStorage {
   /** Loads the index and removes values that it does not list, which an interrupted write leaves behind. */
   async load(): Promise<void> {
     const index = await this.storage.read<StoredIndex>(USER_STORAGE_NAMES.cacheIndex).catch(() => null);
-    for (const entry of index?.entries ?? []) this.markUsed(entry);
+    const entries = index?.version === 1 ? index.entries : [];
+    for (const entry of entries) this.appendEntry(entry);
 
-    const indexedNames = new Set(index?.entries.map((entry) => entry.storageName));
+    const indexedNames = new Set(entries.map((entry) => entry.storageName));
     for (const name of await this.storage.listNames(USER_STORAGE_NAMES.cacheEntry)) {
       if (!indexedNames.has(name)) await this.storage.remove(name);
     }
@@ -46,11 +49,22 @@ export class CacheStorage {
     return [...this.entries.values()].map((entry) => entry.key);
   }
 
+  /** False when `key` was never written, was evicted, or its latest write failed. */
+  isStored(key: RemoteQueryKey): boolean {
+    const entry = this.findEntry(key);
+    return entry !== undefined && !this.outdatedNames.has(entry.storageName);
+  }
+
+  /** Makes `key` the last entry to be evicted. */
+  markUsed(key: RemoteQueryKey): void {
+    const entry = this.findEntry(key);
+    if (entry) this.appendEntry(entry);
+  }
+
   /** Returns undefined when `key` has no stored result. */
   async read<Data>(key: RemoteQueryKey): Promise<Data | undefined> {
     const entry = this.findEntry(key);
     if (!entry) return undefined;
-    this.markUsed(entry);
     const storedValue = await this.storage.read<{ data: Data }>(entry.storageName);
     // The entry may have been evicted during the read.
     return this.findEntry(key) ? storedValue?.data : undefined;
@@ -61,10 +75,16 @@ export class CacheStorage {
     if (size > this.limits.entrySize) return this.remove([key]);
 
     const storageName = this.findEntry(key)?.storageName ?? USER_STORAGE_NAMES.cacheEntry + createUuid();
-    this.markUsed({ key, storageName, size });
+    this.appendEntry({ key, storageName, size });
     this.isIndexChanged = true;
-    await this.storage.write(storageName, { data });
-    await this.remove(this.listKeysOverLimit());
+    this.outdatedNames.delete(storageName);
+    try {
+      await this.storage.write(storageName, { data });
+      await this.remove(this.listKeysOverLimit());
+    } catch (error) {
+      this.outdatedNames.add(storageName);
+      throw error;
+    }
   }
 
   async remove(keys: RemoteQueryKey[]): Promise<void> {
@@ -81,7 +101,7 @@ export class CacheStorage {
     return this.entries.get(hashKey([key]));
   }
 
-  private markUsed(entry: IndexEntry): void {
+  private appendEntry(entry: IndexEntry): void {
     const keyHash = hashKey([entry.key]);
     this.entries.delete(keyHash);
     this.entries.set(keyHash, entry);

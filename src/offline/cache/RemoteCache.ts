@@ -4,14 +4,17 @@ import type { Backend } from '../../api/backend';
 import type { RemoteQuery, RemoteQueryKey } from '../../api/remoteQuery';
 import { toAppError } from '../../api/runRequest';
 import { Observable } from '../Observable';
+import { RetryScheduler } from '../outbox/RetryScheduler';
 import type { CacheStorage } from './CacheStorage';
 import { shareUnchangedRows } from './shareUnchangedRows';
+
+const PROBE_DELAY_MS = 5_000;
 
 /** One user's server data: a react-query client in memory, backed by `CacheStorage`. */
 export class RemoteCache {
   /** The latest failure to read or write a stored entry. The data in memory is unaffected. */
   readonly storageError = new Observable<AppError | null>(null);
-  /** False from a failed read until the next result, as on a network that is connected but passes no data. */
+  /** False from a failed read until the server responds, as on a network that is connected but passes no data. */
   readonly isServerReachable = new Observable(true);
 
   readonly queryClient = new QueryClient({
@@ -28,6 +31,9 @@ export class RemoteCache {
     },
   });
 
+  private readonly reachabilityProbe = new RetryScheduler(() => this.probeServer());
+  private lastFailedQuery: RemoteQuery<unknown> | null = null;
+  private accessScopes: string[] | null = null;
   private isClosed = false;
 
   constructor(
@@ -45,7 +51,7 @@ export class RemoteCache {
           return this.receiveData(query.key, await query.fetch(this.backend));
         } catch (error) {
           if (getErrorReason(error) === 'not_allowed') this.evictDenied(query, toAppError(error));
-          if (isNetworkError(error) && onlineManager.isOnline()) this.isServerReachable.set(false);
+          if (isNetworkError(error) && onlineManager.isOnline()) this.reportUnreachable(query);
           throw error;
         }
       },
@@ -64,15 +70,16 @@ export class RemoteCache {
   }
 
   setData<Data>(key: RemoteQueryKey, data: Data): Data {
-    if (this.isClosed) return data;
+    if (this.isClosed || !this.isInScope(key)) return data;
     const previousData = this.queryClient.getQueryData([key]);
     const isChanged = this.queryClient.setQueryData([key], data) !== previousData;
-    if (isChanged && !key.isTransient) this.storage.write(key, data).catch(this.reportStorageError);
+    if (!key.isTransient && (isChanged || !this.storage.isStored(key))) this.storeData(key, data);
     return data;
   }
 
   /** Returns the result of `key` from memory or storage, or undefined when it has none. Makes no request. */
   async restore<Data>(key: RemoteQueryKey): Promise<Data | undefined> {
+    this.storage.markUsed(key);
     if (this.queryClient.getQueryData([key]) === undefined) {
       const storedData = await this.storage.read<Data>(key).catch(this.reportStorageError);
       // A listener may have delivered newer data during the read.
@@ -92,10 +99,44 @@ export class RemoteCache {
     await this.storage.remove(this.storage.listKeys().filter(isEvicted)).catch(this.reportStorageError);
   }
 
+  /** Evicts the entries of every scope other than `accessScopes`, and ignores results that arrive for them later. */
+  retainScopes(accessScopes: string[]): Promise<void> {
+    this.accessScopes = accessScopes;
+    return this.evict((key) => !this.isInScope(key));
+  }
+
   /** Empties the memory cache and stops storing the results of requests that are still in flight. */
   close(): void {
     this.isClosed = true;
+    this.reachabilityProbe.stop();
     this.queryClient.clear();
+  }
+
+  private isInScope({ accessScope }: RemoteQueryKey): boolean {
+    return typeof accessScope !== 'string' || (this.accessScopes?.includes(accessScope) ?? true);
+  }
+
+  private storeData(key: RemoteQueryKey, data: unknown): void {
+    // A mounted query such as the memberships is read once per launch, yet an offline launch depends on its entry.
+    for (const { queryKey } of this.queryClient.getQueryCache().findAll({ type: 'active' })) {
+      this.storage.markUsed(queryKey[0] as RemoteQueryKey);
+    }
+    this.storage.write(key, data).catch(this.reportStorageError);
+  }
+
+  private reportUnreachable(query: RemoteQuery<unknown>): void {
+    this.lastFailedQuery = query;
+    this.isServerReachable.set(false);
+    this.reachabilityProbe.scheduleRun(PROBE_DELAY_MS);
+  }
+
+  /** Repeats the failed read, because a listener that did not detect the outage reports nothing when it ends. */
+  private async probeServer(): Promise<void> {
+    if (this.isServerReachable.get()) return;
+    await this.lastFailedQuery?.fetch(this.backend).catch((error: unknown) => {
+      if (isNetworkError(error)) throw error;
+    });
+    this.isServerReachable.set(true);
   }
 
   private receiveData<Data>(key: RemoteQueryKey, data: Data): Data {
@@ -105,6 +146,7 @@ export class RemoteCache {
 
   /** Replaces the data with `error` in place, because removing a query does not update the screens that observe it. */
   private evictDenied(query: RemoteQuery<unknown>, error: AppError): void {
+    if (this.isClosed) return;
     const filter = query.evictOnDenial ?? query.key;
     for (const cachedQuery of this.queryClient.getQueryCache().findAll({ queryKey: [filter] })) {
       cachedQuery.setState({ data: undefined, status: 'error', error });

@@ -1,7 +1,7 @@
 import type { AppError } from '@sorrel/domain';
 import { hashKey, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
-import type { RemoteQuery } from '../../api/remoteQuery';
+import type { RemoteQuery, RemoteQueryKey } from '../../api/remoteQuery';
 import type { RemoteCache } from './RemoteCache';
 
 export interface QueryState<Data> {
@@ -16,6 +16,10 @@ export interface QuerySettings {
   isEnabled?: boolean;
 }
 
+function hashWithoutScope(key: RemoteQueryKey): string {
+  return hashKey([{ ...key, accessScope: undefined }]);
+}
+
 /** Returns the cached result of `query` and keeps it live while the component is mounted. */
 export function useCachedQuery<Data>(
   cache: RemoteCache,
@@ -26,7 +30,20 @@ export function useCachedQuery<Data>(
     data,
     error,
     refetch: refetchQuery,
-  } = useQuery({ ...cache.buildOptions(query), enabled: isEnabled }, cache.queryClient);
+  } = useQuery(
+    {
+      ...cache.buildOptions(query),
+      enabled: isEnabled,
+      // A membership change gives every query a new key. Keeping the data until its first fetch settles keeps open
+      // forms mounted.
+      placeholderData: (previousData, previousQuery) => {
+        if (!isEnabled || !previousQuery || cache.queryClient.getQueryState([query.key])?.errorUpdateCount) return;
+        const previousKey = previousQuery.queryKey[0] as RemoteQueryKey;
+        return hashWithoutScope(previousKey) === hashWithoutScope(query.key) ? previousData : undefined;
+      },
+    },
+    cache.queryClient,
+  );
   const [refetchCount, setRefetchCount] = useState(0);
 
   const startListener = useEffectEvent(() => cache.subscribe(query));

@@ -1,3 +1,4 @@
+import type { createMessage } from '../../api/chat';
 import type { AppDependencies } from '../../dependencies/AppDependencies';
 import type { RemoteCache } from '../cache/RemoteCache';
 
@@ -8,7 +9,12 @@ export interface SendAttempt {
   reportProgress(fraction: number): void;
 }
 
-export interface HandlerContext extends AppDependencies {
+export interface SessionDependencies extends AppDependencies {
+  /** The outbox's only Firestore write. Its other requests are callables. */
+  createMessage: typeof createMessage;
+}
+
+export interface HandlerContext extends SessionDependencies {
   userId: string;
   cache: RemoteCache;
 }

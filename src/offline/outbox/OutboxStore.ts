@@ -11,7 +11,7 @@ const NAME_PREFIX = USER_STORAGE_NAMES.outboxItem;
 export class OutboxStore {
   /** In `sequenceNumber` order. */
   readonly items = new Observable<OutboxItem[]>([]);
-  /** Stored items that failed to decrypt. They remain stored until the user discards them. */
+  /** Stored items that failed to decrypt or have an unknown version. They remain stored until the user discards them. */
   readonly unreadableIds = new Observable<string[]>([]);
 
   private readonly changes = new TaskQueue();
@@ -26,7 +26,7 @@ export class OutboxStore {
     const unreadableIds: string[] = [];
     for (const name of await this.storage.listNames(NAME_PREFIX)) {
       const item = await this.storage.read<OutboxItem>(name).catch(() => null);
-      if (item) items.push(item);
+      if (item?.version === 1) items.push(item);
       else unreadableIds.push(name.slice(NAME_PREFIX.length));
     }
     this.items.set(items.sort((first, second) => first.sequenceNumber - second.sequenceNumber));
@@ -51,6 +51,7 @@ export class OutboxStore {
       };
       await this.storage.write(NAME_PREFIX + item.id, item);
       this.items.set(replacedItem ? items.map((other) => (other === replacedItem ? item : other)) : [...items, item]);
+      this.removeUnreadableId(item.id);
     });
   }
 
@@ -81,6 +82,10 @@ export class OutboxStore {
   private async deleteItem(id: string): Promise<void> {
     await this.storage.remove(NAME_PREFIX + id);
     this.items.set(this.items.get().filter((item) => item.id !== id));
+    this.removeUnreadableId(id);
+  }
+
+  private removeUnreadableId(id: string): void {
     if (this.unreadableIds.get().includes(id))
       this.unreadableIds.set(this.unreadableIds.get().filter((otherId) => otherId !== id));
   }

@@ -6,6 +6,7 @@ const MAX_BACKOFF_MS = 30_000;
 /** Runs `task` on request, never concurrently, and repeats it with exponential backoff while it rejects. */
 export class RetryScheduler {
   private readonly runs = new TaskQueue();
+  private pendingRun: Promise<void> | null = null;
   private timer: ReturnType<typeof setTimeout> | null = null;
   private failureCount = 0;
   private isStopped = false;
@@ -22,10 +23,11 @@ export class RetryScheduler {
     this.run().catch(() => {});
   }
 
-  /** Runs the task as soon as the current run ends, and settles with its outcome. */
+  /** Runs the task as soon as the current run ends, and settles with its outcome. Waiting callers share one run. */
   run(): Promise<void> {
     this.cancelTimer();
-    return this.runs.run(async () => {
+    this.pendingRun ??= this.runs.run(async () => {
+      this.pendingRun = null;
       try {
         await this.task();
         this.failureCount = 0;
@@ -35,6 +37,7 @@ export class RetryScheduler {
         throw error;
       }
     });
+    return this.pendingRun;
   }
 
   stop(): void {

@@ -96,12 +96,12 @@ describe('waist-to-height ratio', () => {
 describe('weight loss', () => {
   // 75.96 kg is exactly 5.05% below 80 kg, and 71.96 kg is exactly 10.05% below.
   test.each([
-    ['2026-07-08', 75.96, 5.1, 6],
-    ['2026-07-07', 71.96, 10.1, 12],
-    ['2026-01-08', 71.96, 10.1, 12],
-  ])('80 kg on %s and %d kg today is a loss of %d percent in %d months', (date, weightKg, lossPct, monthCount) => {
+    ['2026-07-08', 75.96, 5.1],
+    ['2026-07-07', 71.96, 10.1],
+    ['2026-01-08', 71.96, 10.1],
+  ])('80 kg on %s and %d kg today is a loss of %d percent', (date, weightKg, lossPct) => {
     const { weightLoss } = getIndicators([{ date, weightKg: 80 }, { date: '2026-12-01', weightKg: 73 }, { weightKg }]);
-    expect(weightLoss).toMatchObject({ lossPct, monthCount, highestWeight: { value: 80, takenAt: Date.parse(date) } });
+    expect(weightLoss).toMatchObject({ lossPct, highestWeight: { value: 80, takenAt: Date.parse(date) } });
   });
 
   test.each([
@@ -169,6 +169,18 @@ describe('body composition', () => {
   });
 });
 
+test.each([
+  ['2003-06-13', 17, false],
+  ['2003-06-14', 18, true],
+])('a height of %s, at age %d, is an input to the adult indicators: %s', (date, _age, isApplicable) => {
+  const { bmi, waistToHeight, restingEnergy } = getIndicators([
+    { date, heightCm: 160 },
+    { weightKg: 64, waistCm: 80 },
+  ]);
+  expect(bmi.value).toBe(25);
+  for (const result of [bmi.classification, waistToHeight, restingEnergy]) expect(result !== null).toBe(isApplicable);
+});
+
 test('pregnancy hides every indicator', () => {
   const entries = [
     { date: '2026-12-01', weightKg: 80 },
@@ -192,9 +204,12 @@ describe('findConflictingWeight', () => {
     expect(findConflict(weightKg)).toBeNull();
   });
 
-  test('compares with a weight of 60 days earlier but not of 61', () => {
-    expect(findConflict(87, { date: '2026-11-09' })).not.toBeNull();
-    expect(findConflict(87, { date: '2026-11-08' })).toBeNull();
+  test.each([
+    ['earlier', '2026-11-09', '2026-11-08'],
+    ['later', '2027-03-09', '2027-03-10'],
+  ])('compares with a weight of 60 days %s but not of 61', (_direction, includedDate, excludedDate) => {
+    expect(findConflict(87, { date: includedDate })).not.toBeNull();
+    expect(findConflict(87, { date: excludedDate })).toBeNull();
   });
 
   test.each([

@@ -8,6 +8,8 @@ import { calculateRestingEnergy } from './energy';
 import { findWeightLoss, type WeightLossIndicator } from './weightChange';
 
 const MIN_ADULT_AGE = 20;
+/** A height taken before this age is not a valid input to an adult class or formula. */
+const MIN_ADULT_HEIGHT_AGE = 18;
 const MIN_RESTING_ENERGY_AGE = 19;
 const MAX_RESTING_ENERGY_AGE = 78;
 const WAIST_TO_HEIGHT_BMI_LIMIT = 35;
@@ -22,7 +24,7 @@ export interface IndicatorInputs {
 
 export interface BmiIndicator {
   value: number;
-  /** Null unless the patient was an adult on the date of `weight`. */
+  /** Null unless both `weight` and `height` were taken in adulthood. */
   classification: BmiClass | null;
   weight: MeasurementPoint;
   height: MeasurementPoint;
@@ -64,12 +66,18 @@ function hasReachedAge({ patient, timeZone }: IndicatorInputs, age: number, inst
   return patient.birthDate !== null && calculateAge(patient.birthDate, getCalendarDate(instant, timeZone)) >= age;
 }
 
+function isAdultHeight(inputs: IndicatorInputs, height: MeasurementPoint): boolean {
+  return hasReachedAge(inputs, MIN_ADULT_HEIGHT_AGE, height.takenAt);
+}
+
 function getBmiIndicator(rows: MeasurementRow[], inputs: IndicatorInputs): BmiIndicator | null {
   const row = rows.find(({ weightKg }) => weightKg !== null);
   if (!row?.weightKg || !row.bmi || !row.effectiveHeight) return null;
+  const hasAdultInputs =
+    hasReachedAge(inputs, MIN_ADULT_AGE, row.takenAt) && isAdultHeight(inputs, row.effectiveHeight);
   return {
     value: row.bmi,
-    classification: hasReachedAge(inputs, MIN_ADULT_AGE, row.takenAt) ? classifyBmi(row.bmi) : null,
+    classification: hasAdultInputs ? classifyBmi(row.bmi) : null,
     weight: { value: row.weightKg, takenAt: row.takenAt },
     height: row.effectiveHeight,
   };
@@ -83,6 +91,7 @@ function getWaistToHeightIndicator(
 ): WaistToHeightIndicator | null {
   const row = rows.find(({ waistCm }) => waistCm !== null);
   if (!row?.waistCm || !row.effectiveHeight || !hasReachedAge(inputs, MIN_ADULT_AGE, row.takenAt)) return null;
+  if (!isAdultHeight(inputs, row.effectiveHeight)) return null;
   const bmiAtWaist = rows.find(({ bmi, takenAt }) => bmi !== null && takenAt <= row.takenAt)?.bmi ?? latestBmi;
   if (Math.max(latestBmi, bmiAtWaist) >= WAIST_TO_HEIGHT_BMI_LIMIT) return null;
 
@@ -102,7 +111,7 @@ function getRestingEnergyIndicator(
   inputs: IndicatorInputs,
 ): RestingEnergyIndicator | null {
   const { birthDate, sex } = inputs.patient;
-  if (birthDate === null || (sex !== 'female' && sex !== 'male')) return null;
+  if (birthDate === null || (sex !== 'female' && sex !== 'male') || !isAdultHeight(inputs, height)) return null;
   const age = calculateAge(birthDate, inputs.today);
   if (age > MAX_RESTING_ENERGY_AGE || !hasReachedAge(inputs, MIN_RESTING_ENERGY_AGE, weight.takenAt)) return null;
   return { kcalPerDay: calculateRestingEnergy(weight.value, height.value, age, sex), age, weight, height };

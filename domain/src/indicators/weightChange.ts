@@ -14,9 +14,6 @@ const PLAUSIBILITY_THRESHOLD_PCT = 10;
 
 export interface WeightLossIndicator {
   lossPct: number;
-  /** The criterion that is met: more than `thresholdPct` within `monthCount` months. */
-  monthCount: number;
-  thresholdPct: number;
   weight: MeasurementPoint;
   highestWeight: MeasurementPoint;
 }
@@ -28,27 +25,27 @@ function calculateLossPct(weightKg: number, referenceKg: number): number {
   return roundDecimal((100 * lossKg) / referenceKg, 1);
 }
 
-/** Returns the first GLIM weight criterion that the latest weight meets, or null. Periods end at that weight. */
+/** Returns the loss that meets the first GLIM weight criterion, or null. Each period ends at the latest weight. */
 export function findWeightLoss(measurements: readonly Measurement[], timeZone: string): WeightLossIndicator | null {
   const weights = listMeasurementPoints(measurements, 'weightKg');
   const weight = weights[weights.length - 1];
   if (!weight) return null;
 
-  for (const criterion of GLIM_CRITERIA) {
-    const earlierInstant = subMonths(new TZDate(weight.takenAt, timeZone), criterion.monthCount).getTime();
+  for (const { monthCount, thresholdPct } of GLIM_CRITERIA) {
+    const earlierInstant = subMonths(new TZDate(weight.takenAt, timeZone), monthCount).getTime();
     const periodStart = getDayRange(getCalendarDate(earlierInstant, timeZone), timeZone).start;
     const highestWeight = weights
       .filter(({ takenAt }) => takenAt >= periodStart)
       .reduce((highest, point) => (point.value >= highest.value ? point : highest));
     const lossPct = calculateLossPct(weight.value, highestWeight.value);
-    if (lossPct > criterion.thresholdPct) return { ...criterion, lossPct, weight, highestWeight };
+    if (lossPct > thresholdPct) return { lossPct, weight, highestWeight };
   }
   return null;
 }
 
 /**
- * Returns the latest weight of the 60 days up to the date of `entry` from which `entry.weightKg` differs by more than
- * 10%, or null when the weight is plausible. The stored measurement whose id is `entry.id` is ignored.
+ * Returns the latest weight within 60 days of `entry` from which `entry.weightKg` differs by more than 10%, or null.
+ * Later weights count too, because `entry` may be backdated. The stored measurement with `entry.id` is ignored.
  */
 export function findConflictingWeight(
   entry: Pick<Measurement, 'id' | 'takenAt' | 'weightKg'>,
@@ -59,7 +56,11 @@ export function findConflictingWeight(
   if (weightKg === null) return null;
 
   const date = getCalendarDate(entry.takenAt, timeZone);
-  const period = getDateRange(addCalendarDays(date, -PLAUSIBILITY_DAY_COUNT), date, timeZone);
+  const period = getDateRange(
+    addCalendarDays(date, -PLAUSIBILITY_DAY_COUNT),
+    addCalendarDays(date, PLAUSIBILITY_DAY_COUNT),
+    timeZone,
+  );
   const recentMeasurements = measurements.filter(
     ({ id, takenAt }) => id !== entry.id && takenAt >= period.start && takenAt < period.end,
   );

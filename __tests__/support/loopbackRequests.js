@@ -2,6 +2,8 @@ const http = require('node:http');
 const { URL } = require('node:url');
 
 // After a connection error Firestore probes an external host. These wrappers fail such a request without sending it.
+// They also disable connection reuse, because a request can race with an emulator closing an idle connection.
+
 function isExternalUrl(url) {
   const { protocol, hostname } = new URL(url, 'http://invalid');
   return protocol !== 'data:' && hostname !== '127.0.0.1';
@@ -11,7 +13,9 @@ function createLoopbackFetch(fetch) {
   return async (resource, options) => {
     const url = String(resource.url ?? resource);
     if (isExternalUrl(url)) throw new TypeError(`Request to ${url} refused: tests may reach only 127.0.0.1`);
-    return fetch(resource, options);
+    const headers = new globalThis.Headers(options?.headers);
+    headers.set('Connection', 'close');
+    return fetch(resource, { ...options, headers });
   };
 }
 
@@ -23,7 +27,7 @@ class LoopbackXmlHttpRequest {
   status = 0;
   responseText = '';
   withCredentials = false;
-  requestHeaders = {};
+  requestHeaders = { Connection: 'close' };
   responseHeaders = {};
 
   open(method, url) {

@@ -146,7 +146,7 @@ describe('notifications', () => {
     device.lifecycle.setState('active');
 
     expect(device.permissions.getOpenSettingsCount()).toBe(1);
-    await waitFor(() => expect(screen.queryByText(/doesn’t allow notifications/)).not.toBeOnTheScreen());
+    await waitFor(() => expect(screen.queryByText('Alerts are off on this phone')).not.toBeOnTheScreen());
   });
 });
 

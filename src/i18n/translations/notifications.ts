@@ -26,7 +26,7 @@ export const notifications = defineTranslations({
       message: 'Get an alert for bookings, messages and forms. Alerts never show a patient’s name.',
       request: 'Turn on alerts',
       deniedTitle: 'Alerts are off on this phone',
-      deniedMessage: 'Everything still arrives here. To get alerts, allow notifications for Sorrel.',
+      deniedMessage: 'Everything still reaches your inbox. To get alerts, allow notifications for Sorrel.',
     },
   },
   es: {
@@ -54,7 +54,7 @@ export const notifications = defineTranslations({
       message: 'Recibe avisos de citas, mensajes y formularios. Nunca muestran el nombre del paciente.',
       request: 'Activar avisos',
       deniedTitle: 'Los avisos están desactivados en este teléfono',
-      deniedMessage: 'Todo sigue llegando aquí. Para recibir avisos, permite las notificaciones de Sorrel.',
+      deniedMessage: 'Todo sigue llegando a tu bandeja. Para recibir avisos, permite las notificaciones de Sorrel.',
     },
   },
   pt: {
@@ -83,7 +83,8 @@ export const notifications = defineTranslations({
       message: 'Receba avisos de agendamentos, mensagens e formulários. Eles nunca mostram o nome do paciente.',
       request: 'Ativar avisos',
       deniedTitle: 'Os avisos estão desativados neste celular',
-      deniedMessage: 'Tudo continua chegando aqui. Para receber avisos, permita as notificações do Sorrel.',
+      deniedMessage:
+        'Tudo continua chegando à caixa de entrada. Para receber avisos, permita as notificações do Sorrel.',
     },
   },
 });

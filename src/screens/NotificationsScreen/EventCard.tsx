@@ -42,7 +42,12 @@ export const EventCard = memo(function EventCard({ event, timeText, onPress }: E
       </View>
       <View style={styles.cardText}>
         <View style={styles.kindRow}>
-          <AppText variant={event.read ? 'secondary' : 'label'} color={color} style={styles.kind}>
+          <AppText
+            variant={event.read ? 'secondary' : 'label'}
+            color={color}
+            maxFontSizeMultiplier={1.5}
+            style={styles.kind}
+          >
             {t(`kinds.${event.kind}`)}
           </AppText>
           <AppText variant="caption" maxFontSizeMultiplier={1.3}>

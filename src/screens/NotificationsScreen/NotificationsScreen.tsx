@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { usePractice } from '../../auth/PracticeContext';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { NotificationPermissionPrompt } from '../../components/NotificationPermissionPrompt';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -15,7 +16,6 @@ import { useEventOpener } from '../../hooks/useEventOpener';
 import { useShortDateFormatter } from '../../hooks/useShortDateFormatter';
 import { useFormatters } from '../../i18n/useFormatters';
 import { EventCard } from './EventCard';
-import { PermissionPrompt } from './PermissionPrompt';
 import { useStyles } from './styles';
 
 export function NotificationsScreen() {
@@ -49,7 +49,7 @@ export function NotificationsScreen() {
         query={inbox}
         ListHeaderComponent={
           <View style={styles.listHeader}>
-            <PermissionPrompt />
+            <NotificationPermissionPrompt />
             {hasUnreadEvents && (
               <Button
                 isCompact

@@ -3,7 +3,6 @@ import { createThemedStyles, getTint, RADIUS } from '../../theme';
 export const useStyles = createThemedStyles((colors) => ({
   listHeader: { gap: 4 },
   markAllButton: { alignSelf: 'flex-end' },
-  permissionButton: { alignSelf: 'flex-start', marginTop: 4 },
   card: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
   iconCircle: { padding: 9, borderRadius: RADIUS.pill, backgroundColor: colors.control },
   unreadIconCircle: { backgroundColor: getTint(colors.primary) },

@@ -5,6 +5,5 @@ export const styles = StyleSheet.create({
   rootTitle: { paddingHorizontal: GUTTER, paddingVertical: 12 },
   profileCard: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   profileText: { flex: 1 },
-  permissionNotice: { gap: 8, paddingVertical: 8 },
   version: { textAlign: 'center' },
 });

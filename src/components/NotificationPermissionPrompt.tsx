@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { useSnackbar } from '../../components/SnackbarProvider';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission';
-import { useStyles } from './styles';
+import { StyleSheet } from 'react-native';
+import { useNotificationPermission } from '../hooks/useNotificationPermission';
+import { Button } from './Button';
+import { Notice } from './Notice';
+import { useSnackbar } from './SnackbarProvider';
 
-export function PermissionPrompt() {
+/** Renders nothing once the permission is granted. */
+export function NotificationPermissionPrompt() {
   const { t } = useTranslation(['notifications', 'common']);
-  const styles = useStyles();
   const { showError } = useSnackbar();
   const { status, requestPermission, openSettings } = useNotificationPermission();
   if (status === undefined || status === 'granted') return null;
@@ -26,8 +26,12 @@ export function PermissionPrompt() {
         variant={isDenied ? 'secondary' : 'primary'}
         label={t(isDenied ? 'common:actions.openSettings' : 'permission.request')}
         onPress={() => enableAlerts().catch(showError)}
-        style={styles.permissionButton}
+        style={styles.button}
       />
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { alignSelf: 'flex-start', marginTop: 4 },
+});

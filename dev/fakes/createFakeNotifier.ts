@@ -16,6 +16,7 @@ export function createFakeNotifier(): FakeNotifier {
       notifications.set(notification.id, notification);
     },
     subscribeToTaps: taps.subscribe,
+    cancel: async (id) => void notifications.delete(id),
     cancelAll: async () => notifications.clear(),
     listDisplayed: () => [...notifications.values()],
     tapNotification(id) {

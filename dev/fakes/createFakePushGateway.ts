@@ -1,5 +1,6 @@
 import type { PushGateway } from '../../src/platform/PushGateway';
 import { displayPush } from '../../src/push/displayPush';
+import { PushFilter } from '../../src/push/PushFilter';
 import { createFakePushGateway as createFakeServerGateway } from '../functions/createFakePushGateway';
 import type { FakeDevice } from './createFakeDevice';
 
@@ -11,13 +12,16 @@ interface FakePushGateway extends PushGateway, ReturnType<typeof createFakeServe
 /** Returns both sides of the gateway, in memory. Every send is recorded; those to `deviceUserId` reach `device`. */
 export function createFakePushGateway(device: FakeDevice, deviceUserId: string): FakePushGateway {
   const serverGateway = createFakeServerGateway();
+  const filter = new PushFilter();
   let isRegistered = false;
 
   return {
     listPushes: serverGateway.listPushes,
     async send(userId, kind, opaqueId) {
       await serverGateway.send(userId, kind, opaqueId);
-      if (isRegistered && userId === deviceUserId) await displayPush(device, { kind, opaqueId });
+      if (!isRegistered || userId !== deviceUserId) return;
+      const payload = { kind, opaqueId };
+      if (!(await filter.isSuppressed(payload))) await displayPush(device, payload);
     },
     async register() {
       isRegistered = true;
@@ -27,6 +31,7 @@ export function createFakePushGateway(device: FakeDevice, deviceUserId: string):
       await device.notifier.cancelAll();
     },
     onOpen: device.notifier.subscribeToTaps,
+    suppressPushes: (predicate) => filter.addPredicate(predicate),
     simulateTap: device.notifier.tapNotification,
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { hasLockTimeoutElapsed, readClocks, type ClockReading } from '../auth/lockTimeout';
 import { useSession } from '../auth/SessionProvider';
 import { useDependencies } from '../dependencies/DependenciesContext';
@@ -6,6 +6,13 @@ import { usePreferences } from '../preferences/PreferencesProvider';
 
 /** `undecided` lasts while the app is not `active`, and at launch until the device has reported whether it has a lock. */
 type AppLockStatus = 'unlocked' | 'undecided' | 'locked';
+
+export const AppCoveredContext = createContext(false);
+
+/** True while the app lock covers the screens. They stay mounted and focused, but the user cannot see them. */
+export function useIsAppCovered(): boolean {
+  return useContext(AppCoveredContext);
+}
 
 /** Checks again on each return to the foreground, because the user sets a passcode outside the app. */
 function useIsLockAvailable(): boolean | undefined {

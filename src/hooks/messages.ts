@@ -1,6 +1,5 @@
 import { isNetworkError, type Conversation, type Message } from '@sorrel/domain';
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callFunction } from '../api/callFunction';
 import { buildMessagesQuery } from '../api/chat';
@@ -56,14 +55,13 @@ export function useMessageSummary(message: Message | null): string {
   return message.text || (message.kind === 'file' && message.fileName) || t(`kinds.${message.kind}`);
 }
 
-/** Resets the user's unread count whenever it is positive while `isVisible` is true and the app is in the foreground. */
+/** Resets the user's unread count whenever it is positive while `isVisible` is true. */
 export function useUnreadCountReset(conversation: Conversation, isVisible: boolean): void {
   const { backend } = useDependencies();
   const { userId } = useSession();
   const isOnline = useIsOnline();
-  const isInForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const conversationId = conversation.id;
-  const unreadCount = isVisible && isInForeground && isOnline ? conversation.unreadCounts[userId] : 0;
+  const unreadCount = isVisible && isOnline ? conversation.unreadCounts[userId] : 0;
   // One snapshot can combine a reset with the next message and so leave the count unchanged.
   const lastMessageId = conversation.lastMessage?.id;
 

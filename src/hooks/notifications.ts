@@ -1,13 +1,16 @@
 import type { NotificationEvent } from '@sorrel/domain';
-import { useCallback } from 'react';
-import { buildInboxQuery, buildUnreadEventsQuery, markAllEventsRead } from '../api/notifications';
+import { useCallback, useEffect, useRef } from 'react';
+import { buildEventQuery, buildInboxQuery, buildUnreadEventsQuery, markAllEventsRead } from '../api/notifications';
 import { useSession } from '../auth/SessionProvider';
 import { useDependencies } from '../dependencies/DependenciesContext';
 import { usePagedQuery, type PagedQueryState } from './usePagedQuery';
 import { useRemoteQuery } from './useRemoteQuery';
 
-function useUnreadEvents(): NotificationEvent[] {
-  return useRemoteQuery(buildUnreadEventsQuery(useSession().userId)).data?.rows ?? [];
+const NO_EVENTS: NotificationEvent[] = [];
+
+/** Returns up to 100 unread events, from all of the user's practices. */
+export function useUnreadEvents(): NotificationEvent[] {
+  return useRemoteQuery(buildUnreadEventsQuery(useSession().userId)).data?.rows ?? NO_EVENTS;
 }
 
 /** When offline with no cached inbox, returns the unread events that the bell has cached. */
@@ -32,4 +35,33 @@ export function useMarkAllEventsRead(): () => Promise<void> {
     await markAllEventsRead(backend, userId);
     await device.notifier.cancelAll();
   }, [backend, device, userId]);
+}
+
+/** Removes the displayed notification of each event that becomes read, on this device or another. */
+export function useReadNotificationRemoval(): void {
+  const { notifier } = useDependencies().device;
+  const unreadEvents = useUnreadEvents();
+  const previousEvents = useRef(unreadEvents);
+
+  useEffect(() => {
+    const unreadIds = new Set(unreadEvents.map(({ id }) => id));
+    for (const { id } of previousEvents.current) {
+      if (!unreadIds.has(id)) notifier.cancel(id).catch(console.warn);
+    }
+    previousEvents.current = unreadEvents;
+  }, [notifier, unreadEvents]);
+}
+
+/** Suppresses the pushes for the messages of `conversationId` while `isVisible` is true. */
+export function useMessagePushSuppression(conversationId: string, isVisible: boolean): void {
+  const { backend, pushGateway } = useDependencies();
+
+  useEffect(() => {
+    if (!isVisible) return;
+    // The payload does not identify the conversation, so its event is read.
+    return pushGateway.suppressPushes(
+      async ({ kind, opaqueId }) =>
+        kind === 'message' && (await buildEventQuery(opaqueId).fetch(backend))?.targetId === conversationId,
+    );
+  }, [backend, conversationId, isVisible, pushGateway]);
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ConfirmationProvider } from '../components/ConfirmationProvider';
 import { Logo } from '../components/Logo';
 import { PortalHost } from '../components/Portal';
-import { useAppLock } from '../hooks/appLock';
+import { AppCoveredContext, useAppLock } from '../hooks/appLock';
 import { LockScreen } from '../screens/LockScreen';
 import { createThemedStyles } from '../theme';
 
@@ -14,11 +14,12 @@ import { createThemedStyles } from '../theme';
 export function AppLockGate({ children }: PropsWithChildren) {
   const styles = useStyles();
   const { status, unlockApp } = useAppLock();
+  const isCovered = status !== 'unlocked';
 
   return (
     <>
-      <View collapsable={false} aria-hidden={status !== 'unlocked'} style={styles.content}>
-        {children}
+      <View collapsable={false} aria-hidden={isCovered} style={styles.content}>
+        <AppCoveredContext value={isCovered}>{children}</AppCoveredContext>
       </View>
       {status === 'undecided' && (
         <View style={[StyleSheet.absoluteFill, styles.cover]}>

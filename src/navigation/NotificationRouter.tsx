@@ -5,12 +5,14 @@ import { usePractice } from '../auth/PracticeContext';
 import { useSession } from '../auth/SessionProvider';
 import { useSnackbar } from '../components/SnackbarProvider';
 import { useDependencies } from '../dependencies/DependenciesContext';
+import { useIsAppCovered } from '../hooks/appLock';
+import { useReadNotificationRemoval } from '../hooks/notifications';
 import { useEventOpener } from '../hooks/useEventOpener';
 import { usePushRegistration } from '../hooks/usePushRegistration';
 import { loadTappedEvent } from '../push/loadTappedEvent';
 import { getPendingTap } from '../push/pendingTap';
 
-/** Registers the device for pushes and opens the target of a tapped notification. */
+/** Registers the device for pushes and opens the target of a tapped notification once the app is unlocked. */
 export function NotificationRouter() {
   const { t } = useTranslation('notifications');
   const dependencies = useDependencies();
@@ -19,6 +21,7 @@ export function NotificationRouter() {
   const { practice } = usePractice();
   const { showSnackbar, showError } = useSnackbar();
   const openEvent = useEventOpener();
+  const isAppCovered = useIsAppCovered();
   const pendingTap = getPendingTap(dependencies);
   const tap = useSyncExternalStore(pendingTap.subscribe, pendingTap.get);
 
@@ -37,13 +40,14 @@ export function NotificationRouter() {
   });
 
   usePushRegistration();
+  useReadNotificationRemoval();
   useEffect(
     () => pushGateway.onOpen(({ opaqueId }) => pendingTap.set({ eventId: opaqueId })),
     [pendingTap, pushGateway],
   );
 
   useEffect(() => {
-    if (!tap) return;
+    if (!tap || isAppCovered) return;
     // The router of the event's practice handles it after the switch.
     if ('event' in tap && tap.event.practiceId !== practice.id) return;
 
@@ -56,7 +60,7 @@ export function NotificationRouter() {
     return () => {
       isCurrent = false;
     };
-  }, [backend, cache, practice.id, tap]);
+  }, [backend, cache, isAppCovered, practice.id, tap]);
 
   return null;
 }

@@ -19,6 +19,8 @@ export interface Notifier {
    * delivered to the next subscriber. Returns the unsubscribe function.
    */
   subscribeToTaps(onTap: (data: NotificationData) => void): () => void;
+  /** Removes the notification `id` if it is displayed. */
+  cancel(id: string): Promise<void>;
   /** Removes every displayed notification. */
   cancelAll(): Promise<void>;
 }

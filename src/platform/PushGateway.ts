@@ -1,5 +1,7 @@
 import type { NotificationData } from './Notifier';
 
+export type PushPredicate = (payload: NotificationData) => Promise<boolean>;
+
 export interface PushGateway {
   /**
    * Starts delivery of the signed-in user's pushes to the device that `token` identifies.
@@ -13,4 +15,9 @@ export interface PushGateway {
    * Returns the unsubscribe function.
    */
   onOpen(handler: (payload: NotificationData) => void): () => void;
+  /**
+   * Consumes the pushes that match `predicate` without displaying them, until the returned function is called.
+   * A push is displayed if `predicate` rejects.
+   */
+  suppressPushes(predicate: PushPredicate): () => void;
 }

@@ -16,8 +16,9 @@ import { EncryptedStorage } from '../offline/EncryptedStorage';
 import { TaskQueue } from '../offline/TaskQueue';
 import type { Device } from '../platform/Device';
 import type { NotificationData } from '../platform/Notifier';
-import type { PushGateway } from '../platform/PushGateway';
+import type { PushGateway, PushPredicate } from '../platform/PushGateway';
 import { displayPush } from './displayPush';
+import { PushFilter } from './PushFilter';
 import { readPushState, writePushState } from './pushState';
 
 // The limits differ because the SDK answers a fetch from an identical listener, which is stale in a suspended app.
@@ -29,6 +30,7 @@ const DELETE_DEVICE_TIMEOUT_MS = 2_000;
 /** Displays the device's `pushMessages`: from a listener while the app runs, and from background fetch otherwise. */
 export class FirestorePushGateway implements PushGateway {
   private readonly storage: EncryptedStorage;
+  private readonly filter = new PushFilter();
   /** Serializes changes to the stored state, the schedule and the notifier. No task in it waits for the network. */
   private readonly localTasks = new TaskQueue();
   /** Lets a `register` call detect an `unregister` call made while its requests were in flight. */
@@ -93,6 +95,10 @@ export class FirestorePushGateway implements PushGateway {
     return this.device.notifier.subscribeToTaps(handler);
   }
 
+  suppressPushes(predicate: PushPredicate): () => void {
+    return this.filter.addPredicate(predicate);
+  }
+
   /** Must run at launch: iOS passes a background fetch only to a task that the current process has scheduled. */
   resumeBackgroundFetch(): Promise<void> {
     return this.localTasks.run(async () => {
@@ -144,7 +150,9 @@ export class FirestorePushGateway implements PushGateway {
   /** Displays `messages` if `registration` is stored and its user is signed in, then deletes them. */
   private async consumeMessages(registration: DeviceRegistration, messages: PushMessage[]): Promise<void> {
     if (registration.userId !== (await getSignedInUserId(this.backend))) return;
-    await this.localTasks.run(() => this.displayNewMessages(registration, messages));
+    const suppressionFlags = await Promise.all(messages.map((message) => this.filter.isSuppressed(message)));
+    const displayableMessages = messages.filter((_, index) => !suppressionFlags[index]);
+    await this.localTasks.run(() => this.displayNewMessages(registration, displayableMessages));
     await deletePushMessages(this.backend, registration, messages);
   }
 

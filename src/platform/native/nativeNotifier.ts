@@ -57,5 +57,6 @@ export const nativeNotifier: Notifier = {
     return taps.subscribe(onTap);
   },
 
+  cancel: (id) => notifee.cancelDisplayedNotification(id),
   cancelAll: () => notifee.cancelAllNotifications(),
 };

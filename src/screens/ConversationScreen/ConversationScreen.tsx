@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { Conversation, Message } from '@sorrel/domain';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,8 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useBottomInset } from '../../components/useBottomInset';
 import { useConversation, useConversationTitles } from '../../hooks/chat';
 import { useMessages, useUnreadCountReset } from '../../hooks/messages';
+import { useMessagePushSuppression } from '../../hooks/notifications';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import type { PagedQueryState } from '../../hooks/usePagedQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import type { TimelineRow } from './buildTimeline';
@@ -44,7 +45,9 @@ function ConversationView({ conversation, messages }: ConversationViewProps) {
   // The open keyboard covers the composer's home bar inset.
   const keyboardOffset = COMPOSER_PADDING - useBottomInset();
   const scrollToNewest = () => listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  useUnreadCountReset(conversation, useIsFocused() && messages.data !== undefined);
+  const areMessagesVisible = useIsScreenVisible() && messages.data !== undefined;
+  useUnreadCountReset(conversation, areMessagesVisible);
+  useMessagePushSuppression(conversation.id, areMessagesVisible);
 
   return (
     <Screen>

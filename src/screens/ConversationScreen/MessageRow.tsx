@@ -62,7 +62,7 @@ export const MessageRow = memo(function MessageRow({
         onAccessibilityAction={openMenu}
         unstable_pressDelay={PRESS_DELAY_MS}
         onPress={openAttachment}
-        onLongPress={openMenu}
+        onLongPress={hasMenu ? openMenu : undefined}
         style={[styles.bubble, styles[senderRole], isFirstOfSender && styles.firstBubble]}
       >
         {showsSender && (

@@ -1,9 +1,12 @@
-import { useSession } from '../auth/SessionProvider';
+import { countUnreadMessages } from '@sorrel/domain';
+import { usePractice } from '../auth/PracticeContext';
 import { useRecentConversations } from './chat';
+import { useUnreadEvents } from './notifications';
 
-/** Counts within the first page of conversations: filtering on `unreadCounts.{userId}` would need an index per user. */
+/** Reuses the bell's query, because a range filter on `unreadCounts.{userId}` would need a composite index per user. */
 export function useUnreadMessageCount(): number {
-  const { userId } = useSession();
-  const conversations = useRecentConversations().data?.rows ?? [];
-  return conversations.reduce((total, { unreadCounts }) => total + (unreadCounts[userId] ?? 0), 0);
+  const { membership } = usePractice();
+  const firstPage = useRecentConversations().data;
+  const unreadEvents = useUnreadEvents();
+  return firstPage ? countUnreadMessages(membership, firstPage, unreadEvents) : 0;
 }

@@ -22,11 +22,13 @@ export function buildConversationQuery(conversationId: string) {
   return { ...conversationQuery, evictOnDenial: { conversationId } };
 }
 
+export type ConversationsExtent = 'firstPage' | 'allPages';
+
 /** Most recently active first. Each `extent` has its own cache entry, because the two are read with different limits. */
 export function buildConversationsQuery(
   { practiceId, userId }: Membership,
   rowLimit: number,
-  extent: 'firstPage' | 'allPages',
+  extent: ConversationsExtent,
 ) {
   return definePagedQuery({ name: 'conversations', extent }, conversationSchema, rowLimit, (firestore) =>
     query(

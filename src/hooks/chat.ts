@@ -1,9 +1,9 @@
-import type { Conversation, Patient } from '@sorrel/domain';
+import { isNetworkError, type Conversation, type Patient } from '@sorrel/domain';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { callFunction } from '../api/callFunction';
-import { buildConversationQuery, buildConversationsQuery } from '../api/chat';
+import { buildConversationQuery, buildConversationsQuery, type ConversationsExtent } from '../api/chat';
 import type { Page } from '../api/remoteQuery';
 import { usePermission, usePractice } from '../auth/PracticeContext';
 import { useDependencies } from '../dependencies/DependenciesContext';
@@ -52,33 +52,46 @@ export function useConversationTitles(): (conversation: Conversation) => string 
   );
 }
 
-/** Returns a function that gives the id of a patient's one-to-one. It makes a request only when none is cached. */
+function findDirectConversation(conversations: (Conversation | null)[], patientId: string) {
+  return conversations.find(
+    (conversation) =>
+      conversation?.kind === 'direct' && conversation.memberIds.length === 1 && conversation.memberIds[0] === patientId,
+  );
+}
+
+/**
+ * Returns a function that gives the id of a patient's one-to-one. Only the first page is always live: the user may have
+ * been removed from any other cached conversation, so those are used only when the server is unreachable.
+ */
 export function useDirectConversation(): (patient: Pick<Patient, 'id'>) => Promise<string> {
   const { backend } = useDependencies();
   const cache = useCache();
   const cacheConversation = useConversationCacheWriter();
 
-  return async function getDirectConversationId(patient) {
-    const [pages, openedConversations] = await Promise.all([
-      cache.listData<Page<Conversation>>({ name: 'conversations' }),
-      cache.listData<Conversation | null>({ name: 'conversation' }),
-    ]);
-    const cachedConversation = [...openedConversations, ...pages.flatMap((page) => page.rows)].find(
-      (conversation) =>
-        conversation?.kind === 'direct' &&
-        conversation.memberIds.length === 1 &&
-        conversation.memberIds[0] === patient.id,
-    );
-    if (cachedConversation) {
-      cacheConversation(cachedConversation);
-      return cachedConversation.id;
-    }
+  async function listCachedRows(extent: ConversationsExtent): Promise<Conversation[]> {
+    const pages = await cache.listData<Page<Conversation>>({ name: 'conversations', extent });
+    return pages.flatMap((page) => page.rows);
+  }
 
-    const { conversationId } = await callFunction(backend, 'createConversation', {
-      conversationId: createUuid(),
-      kind: 'direct',
-      patientIds: [patient.id],
-    });
-    return conversationId;
+  function selectConversation(conversation: Conversation): string {
+    cacheConversation(conversation);
+    return conversation.id;
+  }
+
+  return async function getDirectConversationId(patient) {
+    const recentConversation = findDirectConversation(await listCachedRows('firstPage'), patient.id);
+    if (recentConversation) return selectConversation(recentConversation);
+
+    try {
+      const request = { conversationId: createUuid(), kind: 'direct' as const, patientIds: [patient.id] };
+      return (await callFunction(backend, 'createConversation', request)).conversationId;
+    } catch (error) {
+      if (!isNetworkError(error)) throw error;
+      const openedConversations = await cache.listData<Conversation | null>({ name: 'conversation' });
+      const listedConversations = await listCachedRows('allPages');
+      const cachedConversation = findDirectConversation([...openedConversations, ...listedConversations], patient.id);
+      if (!cachedConversation) throw error;
+      return selectConversation(cachedConversation);
+    }
   };
 }

@@ -69,7 +69,7 @@ export const ConversationRow = memo(function ConversationRow({
       {isGroup ? <Avatar icon="account-group" size={48} /> : <Avatar name={title} size={48} />}
       <View style={styles.rowText}>
         <View style={styles.line}>
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.lineText}>
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.lineText}>
             {title}
           </AppText>
           {status ? (

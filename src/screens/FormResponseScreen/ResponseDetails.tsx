@@ -31,7 +31,7 @@ export function ResponseDetails({ patientId, responseId }: { patientId: string; 
   const patientName = patient ? getPatientName(patient) : '';
   return (
     <ScreenContent>
-      <Card onPress={() => navigation.navigate('PatientFile', { patientId })} style={styles.patientCard}>
+      <Card onPress={() => navigation.navigate('PatientFile', { patientId }, { pop: true })} style={styles.patientCard}>
         <Avatar name={patientName} size={48} />
         <View style={styles.flexibleContent}>
           <AppText variant="heading">{patientName || t('common:patient')}</AppText>

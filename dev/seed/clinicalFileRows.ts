@@ -13,14 +13,14 @@ export const PREGNANT_PATIENT_ID = 'marta-puig';
 
 export const HISTORY_ROWS: HistoryRow[] = [
   ['lucia-fernandez', -28, 'Hypothyroidism, high LDL', 'Levothyroxine 50 µg', 'Peanuts, shellfish', 'Snacks late'],
-  ['tom-whitaker', -35, 'Type 2 diabetes, hypertension', 'Metformin 850 mg twice a day', 'None known', 'Lunches out'],
+  ['tom-whitaker', -35, 'Type 2 diabetes, hypertension', 'Metformin 850 mg twice a day', '', 'Lunches out'],
   ['joao-simoes', -21, 'Lactose intolerance', 'None', '', 'Runs 50 km a week and is training for a marathon'],
   ['chloe-belanger', -7, 'Iron deficiency anemia', 'Ferrous sulfate every other day', 'Kiwi', 'Vegetarian'],
-  ['marta-puig', -4, 'Second trimester of pregnancy', 'Folic acid, iodine', 'None known', 'Swims twice a week'],
+  ['marta-puig', -4, 'Second trimester of pregnancy', 'Folic acid, iodine', '', 'Swims twice a week'],
   ['henrik-sorensen', -4, 'Gout, sleep apnea', 'Allopurinol 300 mg', 'Penicillin', 'Two beers most evenings'],
   ['carmen-ibanez', -3, 'Osteoporosis, poor appetite', 'Calcium with vitamin D', '', 'Lives alone and skips dinner'],
   ['mateo-navarro', -2, 'Celiac disease', 'None', 'Egg', 'Has lunch at school. Plays football twice a week'],
-  ['ana-oneil-ruiz', -4, 'Irritable bowel syndrome', 'Peppermint oil capsules', 'None known', 'Works night shifts'],
+  ['ana-oneil-ruiz', -4, 'Irritable bowel syndrome', 'Peppermint oil capsules', '', 'Works night shifts'],
   ['daniel-kim', -3, 'Fatty liver', 'None', 'Sesame', 'Desk job. Cycles at weekends'],
   ['fatima-el-amrani', -1, 'Prediabetes', 'Vitamin D 1,000 IU', '', 'Cooks for a family of five. No pork or alcohol'],
   ['giulia-romano', -30, 'Polycystic ovary syndrome', 'Myo-inositol', 'Walnuts', 'Strength training twice a week'],

@@ -78,7 +78,7 @@ export const settings = defineTranslations({
     },
     permissions: {
       schedule: { view: 'Ver la agenda', edit: 'Reservar y cambiar citas' },
-      clinical: { view: 'Leer historias clínicas', edit: 'Escribir en historias clínicas' },
+      clinical: { view: 'Leer fichas clínicas', edit: 'Escribir en fichas clínicas' },
       payments: { view: 'Ver los pagos' },
       chat: 'Chatear con pacientes',
       community: 'Participar en la comunidad',
@@ -98,8 +98,8 @@ export const settings = defineTranslations({
     appearance: { title: 'Apariencia', dark: 'Oscura', light: 'Clara', system: 'Del sistema' },
     device: 'Este teléfono',
     outbox: {
-      title: 'Elementos sin enviar',
-      empty: 'Se ha enviado todo',
+      title: 'Pendientes de envío',
+      empty: 'Todo está enviado',
       itemCount_one: '{{count, number}} elemento por enviar',
       itemCount_other: '{{count, number}} elementos por enviar',
     },
@@ -139,7 +139,7 @@ export const settings = defineTranslations({
       saved: 'Perfil salvo',
     },
     permissions: {
-      schedule: { view: 'Ver a agenda', edit: 'Agendar e alterar consultas' },
+      schedule: { view: 'Ver a agenda', edit: 'Criar e alterar agendamentos' },
       clinical: { view: 'Ler prontuários', edit: 'Escrever em prontuários' },
       payments: { view: 'Ver pagamentos' },
       chat: 'Conversar com pacientes',
@@ -151,7 +151,7 @@ export const settings = defineTranslations({
       kinds: {
         booking: 'Pedidos de agendamento',
         message: 'Mensagens de pacientes',
-        form_completed: 'Formulários preenchidos',
+        form_completed: 'Formulários respondidos',
       },
       note: 'Os avisos nunca mostram o nome de um paciente. O que você silenciar continua chegando à caixa de entrada.',
     },

@@ -1,6 +1,6 @@
 // Replaces react-native-audio-api.
 import { createEmitter } from '../../../src/platform/createEmitter';
-import { DocumentDirectoryPath, writeFile } from './fileSystemMock';
+import { contentsByPath, DocumentDirectoryPath, writeFile } from './fileSystemMock';
 
 const SUCCESS = { status: 'success' };
 
@@ -40,6 +40,17 @@ export const recorder = {
   }),
 };
 export const AudioRecorder = jest.fn(() => recorder);
+
+export const UNFINALIZED_CONTENTS = 'no moov box';
+const readContents = (path) => contentsByPath.get(path.replace('file://', '')).toString();
+
+export async function getAudioDuration(path) {
+  if (readContents(path) === UNFINALIZED_CONTENTS) throw new Error('Audio duration metadata is unavailable');
+  return 60;
+}
+export const concatAudioFiles = jest.fn((paths, outputPath) =>
+  writeFile(outputPath, paths.map(readContents).join(''), 'utf8'),
+);
 
 export const sourceNode = { connect: jest.fn(), start: jest.fn(), onEnded: null };
 export const context = { createBufferSource: () => sourceNode, close: jest.fn(async () => undefined) };

@@ -34,6 +34,12 @@ export const stat = async (path) => ({ size: getContents(path).length });
 export const writeFile = async (path, text, encoding) => createFile(path, Buffer.from(text, encoding));
 export const copyFile = async (sourcePath, path) => createFile(path, getContents(sourcePath));
 
+/** Neither platform guarantees an order, so this returns the newest file first. */
+export async function readdir(directoryPath) {
+  const paths = listPathsUnder(directoryPath).filter((path) => posix.dirname(path) === directoryPath);
+  return paths.map((path) => posix.basename(path)).reverse();
+}
+
 export async function moveFile(sourcePath, path) {
   await copyFile(sourcePath, path);
   contentsByPath.delete(sourcePath);

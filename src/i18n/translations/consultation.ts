@@ -42,6 +42,7 @@ export const consultation = defineTranslations({
       failed: 'Dictation stopped. What you said so far is kept. Tap the microphone to go on.',
       recording_failed:
         'Couldn’t record. Check that no call is using the microphone and that the phone has free storage.',
+      recovery_failed: 'The last recording was cut off and couldn’t be recovered. Your text is kept.',
     },
     consent: {
       title: 'Has the patient agreed?',
@@ -56,6 +57,7 @@ export const consultation = defineTranslations({
       requested: 'Clip added at the end of the consultation.',
       max_duration: 'Recording stopped at {{minuteCount}} minutes. The clip is kept.',
       interrupted: 'Recording was interrupted. The clip is kept.',
+      terminated: 'A recording was cut off. The clip is kept, but its last minute may be missing.',
       notification: {
         title: 'Sorrel is recording',
         text: 'Open Sorrel to stop.',
@@ -161,6 +163,7 @@ export const consultation = defineTranslations({
       network: 'El dictado en este teléfono necesita conexión. Escribe o graba un audio.',
       failed: 'El dictado se detuvo. Lo dictado se conserva. Toca el micrófono para seguir.',
       recording_failed: 'No se pudo grabar. Comprueba que ninguna llamada use el micrófono y que haya espacio libre.',
+      recovery_failed: 'La última grabación se cortó y no se pudo recuperar. El texto se conserva.',
     },
     consent: {
       title: '¿El paciente está de acuerdo?',
@@ -175,6 +178,7 @@ export const consultation = defineTranslations({
       requested: 'Audio añadido al final de la consulta.',
       max_duration: 'La grabación se detuvo a los {{minuteCount}} minutos. El audio se conserva.',
       interrupted: 'La grabación se interrumpió. El audio se conserva.',
+      terminated: 'Una grabación se cortó. El audio se conserva, pero puede faltar el último minuto.',
       notification: {
         title: 'Sorrel está grabando',
         text: 'Abre Sorrel para detener la grabación.',
@@ -281,6 +285,7 @@ export const consultation = defineTranslations({
       failed: 'O ditado parou. O que você disse foi mantido. Toque no microfone para continuar.',
       recording_failed:
         'Não foi possível gravar. Veja se nenhuma chamada está usando o microfone e se há espaço livre.',
+      recovery_failed: 'A última gravação foi cortada e não pôde ser recuperada. O texto foi mantido.',
     },
     consent: {
       title: 'O paciente concordou?',
@@ -295,6 +300,7 @@ export const consultation = defineTranslations({
       requested: 'Áudio adicionado ao final da consulta.',
       max_duration: 'A gravação parou aos {{minuteCount}} minutos. O áudio foi mantido.',
       interrupted: 'A gravação foi interrompida. O áudio foi mantido.',
+      terminated: 'Uma gravação foi cortada. O áudio foi mantido, mas pode faltar o último minuto.',
       notification: {
         title: 'O Sorrel está gravando',
         text: 'Abra o Sorrel para parar.',

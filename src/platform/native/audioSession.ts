@@ -61,3 +61,10 @@ export function stopAudioActivity(activity: AudioActivity): Promise<void> {
     if (currentActivity === activity) await stopCurrentActivity();
   });
 }
+
+/** Runs `task` between starts and stops of activities. Skips it if a recording is active at that time. */
+export function runUnlessRecording(task: () => Promise<void>): Promise<void> {
+  return enqueueTask(async () => {
+    if (currentActivity?.category !== 'record') await task();
+  });
+}

@@ -1,3 +1,4 @@
+import { mkdir } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import {
   AudioRecorder,
@@ -8,11 +9,14 @@ import {
   type Result,
 } from 'react-native-audio-api';
 
-import type { ClipRecorder, RecordedClip, RecordingOptions, RecordingStopReason } from '../ClipRecorder';
-import { type AudioActivity, startAudioActivity, stopAudioActivity } from './audioSession';
-import { getParentPath, getRelativePath } from './filePaths';
-import { createParentDirectory, moveIntoStorage } from './nativeFiles';
+import type { ClipRecorder, ClipTarget, RecordedClip, RecordingOptions, RecordingStopReason } from '../ClipRecorder';
+import { type AudioActivity, runUnlessRecording, startAudioActivity, stopAudioActivity } from './audioSession';
+import { getRelativePath, getStoragePath } from './filePaths';
 import { NOTIFICATION_ICON } from './notificationIcon';
+import { joinSegments, listSegmentPaths, recoverSegments } from './recordingSegments';
+
+/** One minute at the preset's 48 kbit/s: the most that a terminated app loses. Each rotation can cause a short gap. */
+const SEGMENT_SIZE_BYTES = 360_000;
 
 /** Four buffers per second. They drive the elapsed time, because Android suspends timers in the background. */
 const PROGRESS_BUFFER_OPTIONS = { sampleRate: 16_000, bufferLength: 4_000, channelCount: 1 };
@@ -29,16 +33,16 @@ function assertSuccess<Value>(result: Result<Value>): asserts result is { status
   if (result.status === 'error') throw new Error(`AudioRecorder failed: ${result.message}`);
 }
 
-async function enableFileOutput(recorder: AudioRecorder, name: string): Promise<void> {
-  // Recording next to `name` excludes an unfinished file from backups, and removes it along with that directory.
-  await createParentDirectory(name);
+async function enableFileOutput(recorder: AudioRecorder, directoryName: string): Promise<void> {
+  await mkdir(getStoragePath(directoryName), { NSURLIsExcludedFromBackupKey: true });
   assertSuccess(
     recorder.enableFileOutput({
       format: FileFormat.M4A,
       preset: FilePreset.Low,
       channelCount: 1,
       directory: FileDirectory.Document,
-      subDirectory: getParentPath(getRelativePath(name)),
+      subDirectory: getRelativePath(directoryName),
+      rotateIntervalBytes: SEGMENT_SIZE_BYTES,
     }),
   );
 }
@@ -55,15 +59,17 @@ function showNotification({ title, text, pauseLabel, resumeLabel }: RecordingOpt
   });
 }
 
-async function saveClip(recorder: AudioRecorder, name: string, stopReason: RecordingStopReason): Promise<RecordedClip> {
+async function saveClip(
+  recorder: AudioRecorder,
+  target: ClipTarget,
+  stopReason: RecordingStopReason,
+): Promise<RecordedClip> {
   const result = await recorder.stop();
-  assertSuccess(result);
-  const [path] = result.paths;
-  if (!path) throw new Error('AudioRecorder.stop returned no file path');
+  // A full disk or a lost input device fails only the last segment.
+  if (result.status === 'error') return recoverSegments(target);
 
-  // `result.size` is in megabytes, so the exact size comes from the file system.
-  const sizeBytes = await moveIntoStorage(path, name);
-  return { name, sizeBytes, durationSeconds: result.duration, stopReason };
+  const sizeBytes = await joinSegments(result.paths, target.name);
+  return { name: target.name, sizeBytes, durationSeconds: result.duration, stopReason };
 }
 
 async function releaseRecorder(recorder: AudioRecorder): Promise<void> {
@@ -88,7 +94,7 @@ function createRecording(recorder: AudioRecorder, options: RecordingOptions): Re
     category: 'record',
     async start() {
       try {
-        await enableFileOutput(recorder, options.name);
+        await enableFileOutput(recorder, options.segmentDirectoryName);
         assertSuccess(recorder.onAudioReady(PROGRESS_BUFFER_OPTIONS, reportProgress));
         recorder.onError(() => void recording.requestStop('interrupted'));
         if (Platform.OS === 'android') await showNotification(options.notification);
@@ -99,7 +105,7 @@ function createRecording(recorder: AudioRecorder, options: RecordingOptions): Re
       }
     },
     async stop() {
-      await saveClip(recorder, options.name, stopReason ?? 'interrupted').then(options.onFinish, options.onError);
+      await saveClip(recorder, options, stopReason ?? 'interrupted').then(options.onFinish, options.onError);
       await releaseRecorder(recorder);
     },
     requestStop(reason) {
@@ -117,4 +123,9 @@ export const nativeRecorder: ClipRecorder = {
     await startAudioActivity(latestRecording);
   },
   stop: async () => latestRecording?.requestStop('requested'),
+  recoverClip: (target) =>
+    runUnlessRecording(async () => {
+      if ((await listSegmentPaths(target)).length === 0) return;
+      await recoverSegments(target).then(target.onFinish, target.onError);
+    }),
 };

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createDocument, listDocuments, readDocument } from '../support/admin';
 import {
   APPOINTMENT_NAME,
@@ -14,6 +14,16 @@ import {
 import { fillField, pressButton } from '../support/userActions';
 
 const DICTATE_NOTES = `Dictate: ${NOTES_LABEL}`;
+
+async function openAddendumForm() {
+  const { launchApp, saveFields, signRevision, readConsultation } = await createVisit();
+  await saveFields({ reason: 'Iron review', notes: 'Less tired.' });
+  await signRevision(1);
+  const app = await launchApp();
+  await openSignedConsultation('Iron review');
+  await pressButton('Add addendum');
+  return { app, device: app.device, readConsultation };
+}
 
 describe('dictation', () => {
   test('starts three taps from the agenda, in the app’s language, with the allergies in view', async () => {
@@ -112,6 +122,35 @@ describe('clips', () => {
     expect(screen.getByText('Audio clip · 10:00')).toBeOnTheScreen();
   });
 
+  test('shows Uploading while a clip is being sent', async () => {
+    const { device } = await openNewConsultation();
+    const { readBase64 } = device.files;
+    // The first read checks the file type. The second, of the first chunk, stays pending.
+    jest
+      .spyOn(device.files, 'readBase64')
+      .mockImplementationOnce(readBase64)
+      .mockReturnValue(new Promise(() => {}));
+    await startRecording(device, 2);
+
+    await pressButton('Stop');
+
+    expect(await screen.findByText('Uploading')).toBeOnTheScreen();
+  });
+
+  test('recovers the complete segments of a recording after the app is terminated', async () => {
+    const { app, device } = await openNewConsultation();
+    app.setOnline(false);
+    await startRecording(device, 150);
+    await screen.findByText(/Saved on this phone/);
+
+    device.recorder.terminate();
+    await app.restart();
+    await pressButton(/^Unsigned draft/);
+
+    expect(await screen.findByText('Audio clip · 2:00')).toBeOnTheScreen();
+    expect(screen.getByText(/its last minute may be missing/)).toBeOnTheScreen();
+  });
+
   test('plays an uploaded clip until it is deleted', async () => {
     const { device, expectStored } = await openNewConsultation();
     await startRecording(device, 2);
@@ -203,12 +242,7 @@ describe('signing off', () => {
   });
 
   test('an addendum survives a lost response and a restart, and is added once', async () => {
-    const { launchApp, saveFields, signRevision, readConsultation } = await createVisit();
-    await saveFields({ reason: 'Iron review', notes: 'Less tired.' });
-    await signRevision(1);
-    const app = await launchApp();
-    await openSignedConsultation('Iron review');
-    await pressButton('Add addendum');
+    const { app, readConsultation } = await openAddendumForm();
     await fillField('Addendum', 'Takes iron with tea.');
 
     app.proxy.setMode('losingResponses', ['functions']);
@@ -223,6 +257,27 @@ describe('signing off', () => {
     expect((await readConsultation()).notes).toMatch(
       /^Less tired\.\n\nAddendum · .* · Irene Castro\nTakes iron with tea\.$/,
     );
+  });
+
+  test('an addendum keeps two segments that are dictated between renders', async () => {
+    const { device } = await openAddendumForm();
+    await pressButton('Dictate: Addendum');
+    await screen.findByText('Listening');
+
+    await act(async () => ['Takes iron.', 'With tea.'].forEach(device.dictation.speakSegment));
+
+    await expectFieldValue('Addendum', 'Takes iron. With tea.');
+  });
+
+  test('an addendum that a full disk cannot store is reported, and guards against leaving', async () => {
+    const { device } = await openAddendumForm();
+    device.storage.setFull(true);
+
+    await fillField('Addendum', 'Only in memory.');
+    await screen.findByText(/^Couldn’t save on this phone/);
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
   });
 
   test('a member without clinical.edit can read a consultation and cannot add to it', async () => {

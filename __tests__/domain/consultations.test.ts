@@ -5,6 +5,7 @@ import {
   EMPTY_DRAFT_FIELDS,
   getDraftFields,
   listUnacknowledgedSaveIds,
+  removeAddendumHeadings,
 } from '@sorrel/domain';
 
 const ADDENDUM = { text: 'Corrigido.', authorName: 'Irene Castro', createdAt: 0, timeZone: 'UTC', language: 'pt' };
@@ -17,6 +18,16 @@ test('reads the editor fields of a draft that has only the required fields', () 
 
 test('starts with the heading when an addendum is appended to empty notes', () => {
   expect(appendAddendum('', ADDENDUM)).toBe('Adendo · 1970-01-01 00:00 · Irene Castro\nCorrigido.');
+});
+
+test('removes the heading of each addendum and keeps its text', () => {
+  const notes = appendAddendum(appendAddendum('Addendum pending.', ADDENDUM), {
+    ...ADDENDUM,
+    text: 'Again.',
+    language: 'en',
+  });
+
+  expect(removeAddendumHeadings(notes)).toBe('Addendum pending.\n\nCorrigido.\n\nAgain.');
 });
 
 test('rejects an addendum that would take the notes over their limit', () => {

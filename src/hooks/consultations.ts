@@ -1,10 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { Consultation, Instant } from '@sorrel/domain';
+import { getVisitStart, type Consultation, type Instant } from '@sorrel/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useCallback, useMemo, useRef } from 'react';
+import { buildAppointmentQuery } from '../api/appointments';
 import { buildConsultationQuery, buildOwnDraftsQuery } from '../api/consultations';
-import { usePractice } from '../auth/PracticeContext';
+import { usePermission, usePractice } from '../auth/PracticeContext';
 import { useSession } from '../auth/SessionProvider';
+import { useDependencies } from '../dependencies/DependenciesContext';
 import type { QueryState } from '../offline/cache/useCachedQuery';
 import { selectLatestCopy } from '../offline/drafts/consultationCache';
 import { isItemOfKind, type OutboxItem } from '../offline/outbox/OutboxItem';
@@ -82,6 +84,17 @@ export function useConsultation(consultationId: string, patientId: string): Quer
   const lists = [usePracticeDrafts(), usePatientDrafts(patientId), useSignedConsultations(patientId).data];
   const listedCopies = lists.map((rows) => rows?.find((row) => row.id === consultationId));
   return { ...query, data: selectLatestCopy(query.data, ...listedCopies) ?? query.data };
+}
+
+/** Returns the `takenAt` that signing `draft` would give its measurements. Undefined means the time of signing. */
+export function useVisitStart(
+  draft: Consultation | null | undefined,
+  appointmentId: string | null,
+): Instant | undefined {
+  const { clock } = useDependencies();
+  const isEnabled = usePermission('schedule.view') && appointmentId !== null;
+  const appointment = useRemoteQuery(buildAppointmentQuery(appointmentId ?? ''), { isEnabled }).data;
+  return getVisitStart(draft, appointment, clock.getNow());
 }
 
 export function useConsultationOpener() {

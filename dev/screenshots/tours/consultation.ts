@@ -6,7 +6,7 @@ export const tour: Tour = {
   async run({ page, t, pressControl, fillField, waitForText, saveScreenshot }) {
     const notesLabel = t('consultation:fields.notes');
 
-    await pressControl('10:00, Lucía Fernández');
+    await pressControl('Lucía Fernández');
     await pressControl(t('appointment:actions.startConsultation'));
     await waitForText(t('consultation:status.idle'));
     await saveScreenshot('consultation-empty');

@@ -6,7 +6,7 @@ export const tour: Tour = {
     // Variants may run at once as the same user, so each creates and deletes a template with its own name.
     const templateName = `${t('templates:builtIn.followUp.name')}: FODMAP`;
 
-    await pressControl('10:00, Lucía Fernández');
+    await pressControl('Lucía Fernández');
     await pressControl(t('appointment:actions.startConsultation'));
     await pressControl(t('templates:use'));
     await pressControl(t('templates:manage'));

@@ -7,6 +7,7 @@ import { getCalendarDate, getWallClockTime, type Instant } from '../time';
 const MAX_NOTES_LENGTH = 3 * LIMITS.clinicalTextLength;
 
 const HEADINGS: Record<Language, string> = { en: 'Addendum', es: 'Adenda', pt: 'Adendo' };
+const HEADING_PATTERN = new RegExp(`^(${Object.values(HEADINGS).join('|')}) · [0-9-]{10} [0-9:]{5} · .*\n`, 'gm');
 
 interface Addendum {
   text: string;
@@ -27,4 +28,9 @@ export function appendAddendum(notes: string, { text, authorName, createdAt, tim
     });
   }
   return amendedNotes;
+}
+
+/** Removes the dates and authors that `appendAddendum` wrote. The addenda's text stays, because it corrects `notes`. */
+export function removeAddendumHeadings(notes: string): string {
+  return notes.replace(HEADING_PATTERN, '');
 }

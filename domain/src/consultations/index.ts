@@ -8,6 +8,7 @@ import type {
 export * from './addenda';
 export * from './consultationRequests';
 export * from './draftFields';
+export * from './getVisitStart';
 export * from './noteTemplates';
 
 /** A `revision_conflict` from any of these has the stored `revision` and `fields` (`DraftFields`) in its details. */

@@ -1,6 +1,7 @@
 import {
   AppError,
   getDraftFields,
+  getVisitStart,
   hasMeasurementValue,
   isDraftEmpty,
   MEASUREMENT_FIELDS,
@@ -57,12 +58,10 @@ export async function signConsultation(
       measurementValues,
     });
     if (hasMeasurementValue(measurementValues)) {
-      // A draft may be signed days after the visit at which the values were measured.
-      const visitStart = appointment?.start ?? consultation.createdAt ?? now;
       transaction.create(firestore.collection('measurements').doc(), {
         ...measurementValues,
         patientId: patient.id,
-        takenAt: Timestamp.fromMillis(Math.min(visitStart, now)),
+        takenAt: Timestamp.fromMillis(getVisitStart(consultation, appointment, now) ?? now),
         consultationId,
         voided: false,
       });

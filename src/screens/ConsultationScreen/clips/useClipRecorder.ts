@@ -1,31 +1,33 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { LIMITS } from '@sorrel/domain';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { useSession } from '../../../auth/SessionProvider';
 import { useConfirmation } from '../../../components/ConfirmationProvider';
 import { useSnackbar } from '../../../components/SnackbarProvider';
-import { buildUploadName } from '../../../constants/localFileNames';
+import { buildUploadName, buildUserDirectory } from '../../../constants/localFileNames';
 import { useDependencies } from '../../../dependencies/DependenciesContext';
+import type { DraftEditor } from '../../../offline/drafts/DraftEditor';
 import { Observable } from '../../../offline/Observable';
-import type { LocalClip } from '../../../offline/outbox/handlers/clipHandler';
-import type { RecordedClip } from '../../../platform/ClipRecorder';
+import type { ClipTarget } from '../../../platform/ClipRecorder';
 import type { MicrophoneError } from '../dictation/MicrophoneNotice';
 
 interface ClipRecorderOptions {
+  editor: DraftEditor;
   /** The recorder and dictation cannot share the microphone. */
   stopDictation(): Promise<void>;
-  /** Also called after the screen has closed, for the clip that closing it finished. */
-  onClip(clip: LocalClip): void;
   /** Receives null when a new attempt starts. */
   onError(error: MicrophoneError | null): void;
 }
 
 export type ClipRecording = ReturnType<typeof useClipRecorder>;
 
-/** Records clips. Whatever ends a recording, including leaving the screen, its clip is passed to `onClip`. */
-export function useClipRecorder({ stopDictation, onClip, onError }: ClipRecorderOptions) {
+/**
+ * Records clips. Whatever ends a recording, including leaving the screen, its clip is added to `editor`. If the app is
+ * terminated, the clip is added when the draft is next opened.
+ */
+export function useClipRecorder({ editor, stopDictation, onError }: ClipRecorderOptions) {
   const { t } = useTranslation('consultation');
   const { permissions, recorder } = useDependencies().device;
   const { userId } = useSession();
@@ -44,12 +46,26 @@ export function useClipRecorder({ stopDictation, onClip, onError }: ClipRecorder
     onError('recording_failed');
   }
 
-  function handleFinish(key: string, { name, sizeBytes, durationSeconds, stopReason }: RecordedClip) {
-    setIsRecording(false);
-    // The automatic stop takes effect a fraction of a second after the limit, which the server enforces.
-    onClip({ key, localName: name, sizeBytes, durationSeconds: Math.min(durationSeconds, LIMITS.clipDurationSeconds) });
-    showSnackbar(t(`recording.${stopReason}`, { minuteCount: LIMITS.clipDurationSeconds / 60 }));
+  function createClipTarget(): Omit<ClipTarget, 'onError'> {
+    const key = createUuid();
+    return {
+      name: buildUploadName(userId, key),
+      segmentDirectoryName: `${buildUserDirectory(userId)}/recordings/${editor.identity.consultationId}`,
+      onFinish(clip) {
+        setIsRecording(false);
+        // The automatic stop takes effect a fraction of a second after the limit, which the server enforces.
+        const durationSeconds = Math.min(clip.durationSeconds, LIMITS.clipDurationSeconds);
+        void editor.addClip({ key, localName: clip.name, sizeBytes: clip.sizeBytes, durationSeconds });
+        showSnackbar(t(`recording.${clip.stopReason}`, { minuteCount: LIMITS.clipDurationSeconds / 60 }));
+      },
+    };
   }
+
+  const recoverClip = useEffectEvent(() => {
+    const reportFailure = () => onError('recovery_failed');
+    recorder.recoverClip({ ...createClipTarget(), onError: reportFailure }).catch(reportFailure);
+  });
+  useEffect(() => recoverClip(), []);
 
   async function startRecording() {
     const hasConsent = await requestConfirmation({
@@ -63,15 +79,15 @@ export function useClipRecorder({ stopDictation, onClip, onError }: ClipRecorder
     await stopDictation();
     if (!navigation.isFocused()) return;
 
-    const key = createUuid();
+    // If the app is terminated, the agenda lists this draft, and opening it recovers the clip.
+    editor.ensureDraftExists();
     elapsedSeconds.set(0);
     setIsRecording(true);
     await recorder.start({
-      name: buildUploadName(userId, key),
+      ...createClipTarget(),
       maxDurationSeconds: LIMITS.clipDurationSeconds,
       notification: t('recording.notification', { returnObjects: true }),
       onProgress: (seconds) => elapsedSeconds.set(seconds),
-      onFinish: (clip) => handleFinish(key, clip),
       onError: handleFailure,
     });
   }

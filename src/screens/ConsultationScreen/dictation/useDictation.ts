@@ -42,9 +42,12 @@ export function useDictation<Field>(target: DictationTarget<Field>): FieldDictat
   useEffect(
     () =>
       lifecycle.subscribe((state) => {
-        if (state === 'background') void stopDictation();
+        if (state !== 'background') return;
+        void stopDictation();
+        // The screen can lock by itself while the user is speaking.
+        if (activeField !== null) targetRef.current.onError('failed');
       }),
-    [lifecycle, stopDictation],
+    [activeField, lifecycle, stopDictation],
   );
 
   return useMemo(() => {

@@ -1,4 +1,4 @@
-import type { ConsultationTextField, DraftFields } from '@sorrel/domain';
+import type { ConsultationTextField, DraftFields, Instant } from '@sorrel/domain';
 import { memo } from 'react';
 import type { Control, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -39,12 +39,14 @@ function NoteField({ name, control, dictation, canDictate }: NoteFieldProps) {
 interface DraftFormFieldsProps extends Pick<NoteFieldProps, 'dictation' | 'canDictate'> {
   form: UseFormReturn<DraftFields>;
   patientId: string;
+  takenAt: Instant | undefined;
 }
 
 /** Memoized, so that a save or a server update renders no input. */
 export const DraftFormFields = memo(function DraftFormFields({
   form,
   patientId,
+  takenAt,
   ...dictationProps
 }: DraftFormFieldsProps) {
   const { t } = useTranslation('consultation');
@@ -59,7 +61,7 @@ export const DraftFormFields = memo(function DraftFormFields({
         <AppText role="heading" variant="bodyStrong">
           {t('newMeasurements')}
         </AppText>
-        <MeasurementFields control={control} setFocus={setFocus} patientId={patientId} />
+        <MeasurementFields control={control} setFocus={setFocus} patientId={patientId} takenAt={takenAt} />
       </View>
       <NoteField name="assessment" control={control} {...dictationProps} />
       <NoteField name="planChanges" control={control} {...dictationProps} />

@@ -9,6 +9,7 @@ import type { SheetOption } from '../../../components/OptionSheet';
 import { OverflowMenu } from '../../../components/OverflowMenu';
 import { ScreenContent } from '../../../components/ScreenContent';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { useVisitStart } from '../../../hooks/consultations';
 import { useDraftActions, useDraftEditor } from '../../../hooks/drafts';
 import { useIsOnline } from '../../../offline/connectivity';
 import type { DraftIdentity } from '../../../offline/drafts/DraftIdentity';
@@ -34,13 +35,14 @@ interface EditorViewProps extends DraftIdentity {
 }
 
 export function EditorView({ serverDraft, patientName, onSigned, ...identity }: EditorViewProps) {
-  const { consultationId, patientId } = identity;
+  const { consultationId, patientId, appointmentId } = identity;
   const { t } = useTranslation(['consultation', 'templates']);
   const styles = useStyles();
   const isOnline = useIsOnline();
   const editor = useDraftEditor(identity, serverDraft, patientName);
   const { sendDraft, deleteClip } = useDraftActions(editor);
   const form = useDraftForm(editor);
+  const takenAt = useVisitStart(serverDraft, appointmentId);
   const [microphoneError, setMicrophoneError] = useState<MicrophoneError | null>(null);
   const [isTemplateSheetOpen, setIsTemplateSheetOpen] = useState(false);
   // Decided once, so that the first keystroke does not move the fields.
@@ -52,15 +54,12 @@ export function EditorView({ serverDraft, patientName, onSigned, ...identity }: 
     onError: setMicrophoneError,
   });
   const { stopDictation } = dictation;
-  const recording = useClipRecorder({
-    stopDictation,
-    onClip: (clip) => void editor.addClip(clip),
-    onError: setMicrophoneError,
-  });
+  const recording = useClipRecorder({ editor, stopDictation, onError: setMicrophoneError });
   const { isRecording } = recording;
   const { pendingAction, requestSignOff, requestDiscard } = useDraftCompletion({
     editor,
     form,
+    takenAt,
     recording,
     stopDictation,
     onSigned,
@@ -118,7 +117,13 @@ export function EditorView({ serverDraft, patientName, onSigned, ...identity }: 
               onPress={openTemplateSheet}
             />
           )}
-          <DraftFormFields form={form} patientId={patientId} dictation={dictation} canDictate={!isRecording} />
+          <DraftFormFields
+            form={form}
+            patientId={patientId}
+            takenAt={takenAt}
+            dictation={dictation}
+            canDictate={!isRecording}
+          />
           <ClipList
             consultationId={consultationId}
             consultation={serverDraft}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { NoteTexts } from '@sorrel/domain';
+import { removeAddendumHeadings, type NoteTexts } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet, type SheetOption } from '../../../components/OptionSheet';
 import { useNoteTemplates } from '../../../hooks/noteTemplates';
@@ -35,7 +35,7 @@ export function TemplateSheet({ patientId, isOpen, onSelect, onClose }: Template
       title: t('fromLastConsultation'),
       description: lastConsultation.signedAt === null ? undefined : formatDate(lastConsultation.signedAt),
       icon: 'history',
-      onPress: () => onSelect(lastConsultation),
+      onPress: () => onSelect({ ...lastConsultation, notes: removeAddendumHeadings(lastConsultation.notes) }),
     });
   }
   options.push({

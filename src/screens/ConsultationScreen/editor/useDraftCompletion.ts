@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getErrorReason, parseMeasurementInputs, type DraftFields } from '@sorrel/domain';
+import { getErrorReason, parseMeasurementInputs, type DraftFields, type Instant } from '@sorrel/domain';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,13 +13,21 @@ import type { ClipRecording } from '../clips/useClipRecorder';
 interface DraftCompletionOptions {
   editor: DraftEditor;
   form: UseFormReturn<DraftFields>;
+  takenAt: Instant | undefined;
   recording: ClipRecording;
   stopDictation(): Promise<void>;
   onSigned(): void;
 }
 
 /** Returns the two ways to end a draft. Each asks first, and a recording continues until the user confirms. */
-export function useDraftCompletion({ editor, form, recording, stopDictation, onSigned }: DraftCompletionOptions) {
+export function useDraftCompletion({
+  editor,
+  form,
+  takenAt,
+  recording,
+  stopDictation,
+  onSigned,
+}: DraftCompletionOptions) {
   const { t } = useTranslation('consultation');
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
@@ -55,7 +63,7 @@ export function useDraftCompletion({ editor, form, recording, stopDictation, onS
 
   async function signValidDraft(fields: DraftFields) {
     if (editor.isEmpty() && !recording.isRecording) return showError('consultation_empty');
-    if (!(await confirmWeight(parseMeasurementInputs(fields).values))) return;
+    if (!(await confirmWeight({ ...parseMeasurementInputs(fields).values, takenAt }))) return;
     if (await runConfirmedAction('sign', signDraft)) onSigned();
   }
 

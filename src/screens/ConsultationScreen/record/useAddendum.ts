@@ -8,9 +8,9 @@ import { useConfirmation } from '../../../components/ConfirmationProvider';
 import { useSnackbar } from '../../../components/SnackbarProvider';
 import { useToday } from '../../../hooks/time';
 import { useCallable } from '../../../hooks/useCallable';
-import { useUnsentText } from '../../../hooks/useUnsentText';
 import { useLocale } from '../../../i18n/LocaleProvider';
 import { useErrorTranslator } from '../../../i18n/useErrorTranslator';
+import { useAddendumText } from './useAddendumText';
 
 /** The addendum being written for `consultationId`. Its text stays on this phone until it is added or cancelled. */
 export function useAddendum(consultationId: string) {
@@ -22,35 +22,36 @@ export function useAddendum(consultationId: string) {
   const requestConfirmation = useConfirmation();
   const { showSnackbar } = useSnackbar();
   const { mutateAsync: addAddendum, isPending } = useCallable('addAddendum');
-  const [text, storeText] = useUnsentText(`addendum_${consultationId}`);
+  const { text, storeError, updateText } = useAddendumText(consultationId);
   const [isOpen, setIsOpen] = useState(false);
   const [includesUnsentDraft, setIncludesUnsentDraft] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [submitError, setSubmitError] = useState<unknown>(null);
+  const failure = submitError ?? storeError;
 
-  function changeText(nextText: string) {
+  function editText(getNextText: (currentText: string) => string) {
     setIsOpen(true);
-    setErrorMessage(undefined);
-    storeText(nextText);
+    setSubmitError(null);
+    updateText(getNextText);
   }
 
   function closeForm() {
-    changeText('');
+    editText(() => '');
     setIsOpen(false);
     setIncludesUnsentDraft(false);
   }
 
   return {
     text,
-    errorMessage,
+    errorMessage: failure ? translateError(failure) : undefined,
     isPending,
     isOpen: isOpen || text !== '',
-    changeText,
+    changeText: (nextText: string) => editText(() => nextText),
     openForm: () => setIsOpen(true),
-    appendSegment: (segment: string) => changeText(appendDictatedText(text, segment)),
+    appendSegment: (segment: string) => editText((currentText) => appendDictatedText(currentText, segment)),
 
     /** The draft's outbox item is discarded only after the server has accepted the addendum. */
     appendUnsentDraft(unsentText: string) {
-      changeText(appendParagraph(text, unsentText));
+      editText((currentText) => appendParagraph(currentText, unsentText));
       setIncludesUnsentDraft(true);
     },
 
@@ -63,7 +64,7 @@ export function useAddendum(consultationId: string) {
         closeForm();
         showSnackbar(t('addendum.done'));
       } catch (error) {
-        setErrorMessage(translateError(ValidationError.isError(error) ? error.message : error));
+        setSubmitError(ValidationError.isError(error) ? error.message : error);
       }
     },
 

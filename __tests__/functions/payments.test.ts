@@ -30,6 +30,12 @@ test("does not copy the name of another practice's patient", async () => {
   expect((await createSyncedPayment({ patientId: id })).get('patientName')).toBe('');
 });
 
+test.each(['patientId', 'practiceId'])('derives effectiveAt when %s is not a valid document id', async (fieldName) => {
+  const payment = await createSyncedPayment({ [fieldName]: 'a/b' });
+
+  expect(payment.get('effectiveAt')).toBeInstanceOf(Timestamp);
+});
+
 test('dates an unpaid payment by its creation time', async () => {
   const payment = await createSyncedPayment();
 

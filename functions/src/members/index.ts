@@ -11,9 +11,11 @@ export function createMembersFunctions(context: ServerContext) {
     }),
 
     syncUserDisplayName: onDocumentWritten({ document: 'users/{userId}', retry: true }, async ({ data, params }) => {
-      if (data?.before.get('displayName') === data?.after.get('displayName')) return;
+      const displayName: unknown = data?.after.get('displayName');
+      if (data?.before.get('displayName') === displayName) return;
       const memberships = await context.firestore.collection('memberships').where('userId', '==', params.userId).get();
-      await Promise.all(memberships.docs.map(({ id }) => syncMembershipDerivedFields(context, id)));
+      const staleMemberships = memberships.docs.filter((membership) => membership.get('displayName') !== displayName);
+      await Promise.all(staleMemberships.map(({ id }) => syncMembershipDerivedFields(context, id)));
     }),
   };
 }

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { PAGE_SIZE } from '../../src/hooks/usePagedQuery';
-import { createDocument } from '../support/admin';
+import { createDocument, firestore } from '../support/admin';
 import { createSyncedPractice } from '../support/createSyncedPractice';
 import { listStoredQueryNames } from '../support/patientScreens';
 import { findButton, queryButton, renderAgenda, TODAY } from '../support/schedule';
@@ -80,35 +80,30 @@ describe('totals', () => {
     expect(screen.getByLabelText('Approved: €0.30, 5.7%; Refunded: €5.00, 94.3%')).toBeOnTheScreen();
   });
 
-  test('include the payments beyond the loaded page', async () => {
+  test('include a payment beyond the loaded page, and its change after pull to refresh', async () => {
     const { owner, createPayment } = await createPaymentPractice();
-    await Promise.all(Array.from({ length: PAGE_SIZE + 1 }, () => createPayment({ amount: 1 })));
-
+    const oldestPayment = await createPayment({ amount: 1, time: `${TODAY}T06:00` });
+    await Promise.all(Array.from({ length: PAGE_SIZE }, () => createPayment({ amount: 1 })));
     await renderPayments(owner);
-
-    expect(await screen.findByLabelText(`Received, €${PAGE_SIZE + 1}.00`)).toBeOnTheScreen();
-  });
-
-  test('follow a payment that arrives while the list is open', async () => {
-    const { owner, createPayment } = await createPaymentPractice();
-    await renderPayments(owner);
-    await screen.findByText('No payments in this period');
-    await screen.findByLabelText('Received, €0.00');
-
-    await createPayment();
-
-    expect(await screen.findByLabelText('Received, €45.00')).toBeOnTheScreen();
-  });
-
-  test('are fetched again on pull to refresh', async () => {
-    const { owner, createPayment } = await createPaymentPractice();
-    await renderPayments(owner);
-    await selectOption('Refunded');
-    await screen.findByText('No payments with this status');
-    await screen.findByLabelText('Received, €0.00');
-    await createPayment();
+    await screen.findByLabelText(`Received, €${PAGE_SIZE + 1}.00`);
+    await firestore.doc(`payments/${oldestPayment.id}`).update({ state: 'refunded' });
 
     fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+
+    expect(await screen.findByLabelText(`Received, €${PAGE_SIZE}.00`)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['All', 'No payments in this period'],
+    ['Refunded', 'No payments with this status'],
+  ])('follow an approved payment that arrives while the state filter is %s', async (stateName, emptyTitle) => {
+    const { owner, createPayment } = await createPaymentPractice();
+    await renderPayments(owner);
+    await selectOption(stateName);
+    await screen.findByText(emptyTitle);
+    await screen.findByLabelText('Received, €0.00');
+
+    await createPayment();
 
     expect(await screen.findByLabelText('Received, €45.00')).toBeOnTheScreen();
   });

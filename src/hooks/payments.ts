@@ -7,7 +7,8 @@ import {
   type PaymentState,
   type TimeRange,
 } from '@sorrel/domain';
-import { useEffect, useRef } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { buildAppointmentQuery } from '../api/appointments';
 import {
   buildAppointmentPaymentsQuery,
@@ -18,6 +19,7 @@ import {
 } from '../api/payments';
 import { usePermission, usePractice } from '../auth/PracticeContext';
 import { useCache } from './useCache';
+import { useIsScreenVisible } from './useIsScreenVisible';
 import { useOptionalPatient } from './useOptionalPatient';
 import { usePagedQuery } from './usePagedQuery';
 import { useRemoteQuery } from './useRemoteQuery';
@@ -28,26 +30,26 @@ export function usePayment(paymentId: string) {
 
 /**
  * Returns the payments in `range` that have `state`, and the totals of every state in `range`.
- * The totals are fetched again when the loaded rows change, and by `payments.refetch`.
+ * An aggregation has no listener, so the totals are fetched again when a loaded row or one of the newest payments of
+ * any state changes, when the screen becomes visible, and by `payments.refetch`.
  */
 export function usePeriodPayments(range: TimeRange, state: PaymentState | null) {
   const { practice } = usePractice();
   const pageQuery = usePagedQuery((rowLimit) => buildPaymentsQuery(practice.id, range, state, rowLimit));
   const sumsQuery = useRemoteQuery(buildPaymentSumsQuery(practice.id, range, listPaymentCurrencies(practice)));
-  const rows = pageQuery.data;
-  const refetchSums = sumsQuery.refetch;
-  const rangeKey = `${range.start}-${range.end}`;
-  const previousResult = useRef<{ rangeKey: string; rows: Payment[] }>(null);
+  const unfilteredQuery = usePagedQuery((rowLimit) => buildPaymentsQuery(practice.id, range, null, rowLimit), {
+    isEnabled: state !== null,
+  });
+  const isVisible = useIsScreenVisible();
+  // The scope serializes refetches. A concurrent one would join the first request, which may predate the change.
+  const { mutate: enqueueSumsRefetch } = useMutation({ scope: { id: 'paymentSums' }, mutationFn: sumsQuery.refetch });
 
   useEffect(() => {
-    if (!rows) return;
-    // The first rows of a range are requested together with its sums, so they cause no second request.
-    if (previousResult.current?.rangeKey === rangeKey && previousResult.current.rows !== rows) void refetchSums();
-    previousResult.current = { rangeKey, rows };
-  }, [rangeKey, rows, refetchSums]);
+    if (isVisible) enqueueSumsRefetch();
+  }, [isVisible, pageQuery.data, unfilteredQuery.data, enqueueSumsRefetch]);
 
   async function refetchAll() {
-    await Promise.all([pageQuery.refetch(), refetchSums()]);
+    await Promise.all([pageQuery.refetch(), sumsQuery.refetch()]);
   }
 
   return {

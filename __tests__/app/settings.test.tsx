@@ -84,7 +84,7 @@ describe('profile and practice', () => {
     await renderApp({ user: await createMember('assistant', { permissions: [] }) });
 
     expect(await screen.findByText(/^Your role in this practice has no permissions/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^(Back|My templates)$/ })).toBeNull();
   });
 
   test('states the unsent item count before sign-out deletes the user’s data', async () => {

@@ -1,5 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { LANGUAGES, type Language } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
+import { usePermission } from '../../auth/PracticeContext';
+import { ListRow } from '../../components/ListRow';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { useSnackbar } from '../../components/SnackbarProvider';
 import { useLanguageSetter } from '../../hooks/useProfileLanguage';
@@ -10,7 +13,9 @@ import { ChoiceRow } from './ChoiceRow';
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', es: 'Español', pt: 'Português' };
 
 export function PreferenceGroup() {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'templates']);
+  const navigation = useNavigation();
+  const canEditTemplates = usePermission('clinical.edit');
   const { showError } = useSnackbar();
   const { language, appearance, updatePreferences } = usePreferences();
   const setLanguage = useLanguageSetter();
@@ -34,6 +39,13 @@ export function PreferenceGroup() {
         value={appearance}
         onChange={(value) => updatePreferences({ appearance: value }).catch(showError)}
       />
+      {canEditTemplates && (
+        <ListRow
+          icon="text-box-outline"
+          title={t('templates:title')}
+          onPress={() => navigation.navigate('NoteTemplates')}
+        />
+      )}
     </SettingsGroup>
   );
 }

@@ -9,10 +9,13 @@ import { fillField, pressButton, selectTab } from './userActions';
 const COLLEAGUE = { id: 'colleague', displayName: 'Hannah Lindqvist' };
 const createdTitles = [];
 
-// The feed is shared by all practices, so each test uses unique titles and deletes its threads.
+// The feed is shared by all practices, so each test uses unique titles and then backdates its threads off the first
+// page. Deleting them would run one trigger per thread and reply.
 afterEach(async () => {
   for (const title of createdTitles.splice(0)) {
-    for (const { id } of await listThreads(title)) await firestore.doc(`communityThreads/${id}`).delete();
+    for (const { id } of await listThreads(title)) {
+      await firestore.doc(`communityThreads/${id}`).update({ createdAt: Timestamp.fromMillis(0) });
+    }
   }
 });
 

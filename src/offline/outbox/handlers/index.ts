@@ -1,3 +1,4 @@
+import { assertSignedIn } from '../../../api/account';
 import type { OutboxTransport } from '../Outbox';
 import type { HandlerContext, OutboxHandler } from '../OutboxHandler';
 import type { OutboxItem, OutboxKind } from '../OutboxItem';
@@ -26,7 +27,12 @@ function getHandler<Kind extends OutboxKind>(item: OutboxItem<Kind>): OutboxHand
 
 export function createOutboxTransport(context: HandlerContext): OutboxTransport {
   return {
-    send: (item, attempt) => getHandler(item).send(item.payload, context, attempt),
+    async send(item, attempt) {
+      // A restored session opens before Auth reports whose token it holds.
+      await assertSignedIn(context.backend, context.userId);
+      if (attempt.signal.aborted) throw new Error(`Sending item "${item.id}" was aborted before its first request`);
+      await getHandler(item).send(item.payload, context, attempt);
+    },
     cleanUp: async (item) => getHandler(item).cleanUp?.(item.payload, context),
   };
 }

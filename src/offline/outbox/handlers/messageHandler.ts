@@ -1,5 +1,5 @@
 import type { Message } from '@sorrel/domain';
-import { buildMessagesKey, createMessage } from '../../../api/chat';
+import { buildMessagesKey } from '../../../api/chat';
 import type { Page } from '../../../api/remoteQuery';
 import type { MediaUpload } from '../../../platform/MediaStore';
 import type { RemoteCache } from '../../cache/RemoteCache';
@@ -27,7 +27,7 @@ async function cacheMessage(cache: RemoteCache, conversationId: string, message:
 }
 
 export const messageHandler: OutboxHandler<MessagePayload> = {
-  async send(payload, { backend, cache, mediaStore }, { signal, reportProgress }) {
+  async send(payload, { backend, cache, mediaStore, createMessage }, { signal, reportProgress }) {
     const { conversationId, message, upload } = payload;
     if (upload) await mediaStore.upload(upload, reportProgress, signal);
     if (signal.aborted) throw new Error(`Sending message "${message.id}" was aborted before its write`);

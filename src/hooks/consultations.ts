@@ -1,12 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { getVisitStart, type Consultation, type Instant } from '@sorrel/domain';
+import type { Appointment, Consultation, Instant } from '@sorrel/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useCallback, useMemo, useRef } from 'react';
 import { buildAppointmentQuery } from '../api/appointments';
 import { buildConsultationQuery, buildOwnDraftsQuery } from '../api/consultations';
 import { usePermission, usePractice } from '../auth/PracticeContext';
 import { useSession } from '../auth/SessionProvider';
-import { useDependencies } from '../dependencies/DependenciesContext';
 import type { QueryState } from '../offline/cache/useCachedQuery';
 import { selectLatestCopy } from '../offline/drafts/consultationCache';
 import { isItemOfKind, type OutboxItem } from '../offline/outbox/OutboxItem';
@@ -86,15 +85,10 @@ export function useConsultation(consultationId: string, patientId: string): Quer
   return { ...query, data: selectLatestCopy(query.data, ...listedCopies) ?? query.data };
 }
 
-/** Returns the `takenAt` that signing `draft` would give its measurements. Undefined means the time of signing. */
-export function useVisitStart(
-  draft: Consultation | null | undefined,
-  appointmentId: string | null,
-): Instant | undefined {
-  const { clock } = useDependencies();
+/** Returns undefined when there is no appointment, while it loads, and without `schedule.view`. */
+export function useVisitAppointment(appointmentId: string | null): Appointment | undefined {
   const isEnabled = usePermission('schedule.view') && appointmentId !== null;
-  const appointment = useRemoteQuery(buildAppointmentQuery(appointmentId ?? ''), { isEnabled }).data;
-  return getVisitStart(draft, appointment, clock.getNow());
+  return useRemoteQuery(buildAppointmentQuery(appointmentId ?? ''), { isEnabled }).data ?? undefined;
 }
 
 export function useConsultationOpener() {

@@ -1,4 +1,4 @@
-import { getPatientName, isConsultationIdOf, isNetworkError } from '@sorrel/domain';
+import { getPatientName, getVisitStart, isConsultationIdOf, isNetworkError } from '@sorrel/domain';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission, usePractice } from '../../auth/PracticeContext';
@@ -7,7 +7,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useConsultation } from '../../hooks/consultations';
+import { useDependencies } from '../../dependencies/DependenciesContext';
+import { useConsultation, useVisitAppointment } from '../../hooks/consultations';
 import { useDraftItem } from '../../hooks/drafts';
 import { useMeasurements, useMedicalHistory, usePatient } from '../../hooks/patientFile';
 import type { ScreenProps } from '../../navigation/routes';
@@ -19,13 +20,16 @@ import { SignedRecord } from './record/SignedRecord';
 const DRAFT_LOAD_TIMEOUT_MS = 1_500;
 
 export function ConsultationScreen({ route }: ScreenProps<'Consultation'>) {
-  const { consultationId, patientId, appointmentId = null } = route.params;
+  const { consultationId, patientId } = route.params;
   const { t } = useTranslation('consultation');
+  const { clock } = useDependencies();
   const { userId } = useSession();
   const practiceId = usePractice().practice.id;
   const canEdit = usePermission('clinical.edit');
   const query = useConsultation(consultationId, patientId);
   const patient = usePatient(patientId).data;
+  const appointmentId = query.data?.appointmentId ?? route.params.appointmentId ?? null;
+  const appointment = useVisitAppointment(appointmentId);
   // Started here so that the editor's allergies and BMI load in the same round trip as the draft.
   useMedicalHistory(patientId);
   useMeasurements(patientId);
@@ -35,7 +39,9 @@ export function ConsultationScreen({ route }: ScreenProps<'Consultation'>) {
   const [isEditorReady, setIsEditorReady] = useState(false);
 
   const consultation = query.data;
-  const patientName = patient ? getPatientName(patient) : consultation?.patientName || unsentLabel || '';
+  const patientName = patient
+    ? getPatientName(patient)
+    : consultation?.patientName || unsentLabel || appointment?.patientName || '';
   const hasDraft = consultation?.state === 'draft' || unsentLabel !== undefined;
   const canCreateDraft =
     !consultation && isConsultationIdOf(consultationId, userId) && query.error?.reason !== 'not_allowed';
@@ -56,9 +62,10 @@ export function ConsultationScreen({ route }: ScreenProps<'Consultation'>) {
           practiceId={practiceId}
           consultationId={consultationId}
           patientId={patientId}
-          appointmentId={consultation?.appointmentId ?? appointmentId}
+          appointmentId={appointmentId}
           serverDraft={consultation}
           patientName={patientName}
+          takenAt={getVisitStart(consultation, appointment, clock.getNow())}
           onSigned={() => setHasSignedOff(true)}
         />
       </Screen>

@@ -1,4 +1,4 @@
-import { applyNoteTemplate, type Consultation, type ConsultationTextField } from '@sorrel/domain';
+import { applyNoteTemplate, type Consultation, type ConsultationTextField, type Instant } from '@sorrel/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +9,6 @@ import type { SheetOption } from '../../../components/OptionSheet';
 import { OverflowMenu } from '../../../components/OverflowMenu';
 import { ScreenContent } from '../../../components/ScreenContent';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { useVisitStart } from '../../../hooks/consultations';
 import { useDraftActions, useDraftEditor } from '../../../hooks/drafts';
 import { useIsOnline } from '../../../offline/connectivity';
 import type { DraftIdentity } from '../../../offline/drafts/DraftIdentity';
@@ -31,18 +30,19 @@ interface EditorViewProps extends DraftIdentity {
   /** Null when the server has no draft, and undefined while that is unknown. */
   serverDraft: Consultation | null | undefined;
   patientName: string;
+  /** The instant that signing gives the measurements. Undefined means the time of signing. */
+  takenAt: Instant | undefined;
   onSigned(): void;
 }
 
-export function EditorView({ serverDraft, patientName, onSigned, ...identity }: EditorViewProps) {
-  const { consultationId, patientId, appointmentId } = identity;
+export function EditorView({ serverDraft, patientName, takenAt, onSigned, ...identity }: EditorViewProps) {
+  const { consultationId, patientId } = identity;
   const { t } = useTranslation(['consultation', 'templates']);
   const styles = useStyles();
   const isOnline = useIsOnline();
   const editor = useDraftEditor(identity, serverDraft, patientName);
   const { sendDraft, deleteClip } = useDraftActions(editor);
   const form = useDraftForm(editor);
-  const takenAt = useVisitStart(serverDraft, appointmentId);
   const [microphoneError, setMicrophoneError] = useState<MicrophoneError | null>(null);
   const [isTemplateSheetOpen, setIsTemplateSheetOpen] = useState(false);
   // Decided once, so that the first keystroke does not move the fields.

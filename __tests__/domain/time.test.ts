@@ -37,6 +37,16 @@ test.each([
   expect(toInstant(date, time, timeZone)).toBeNull();
 });
 
+test.each([
+  ['2027-03-28T01:00Z', MADRID, ['01:59', '03:00']],
+  ['2027-03-26T00:00Z', 'Asia/Jerusalem', ['01:59', '03:00']],
+  ['2027-10-02T15:30Z', 'Australia/Lord_Howe', ['01:59', '02:30']],
+])('changes the offset exactly at %s in %s', (changeTime, timeZone, expectedTimes) => {
+  const instant = Date.parse(changeTime);
+
+  expect([getWallClockTime(instant - 1, timeZone), getWallClockTime(instant, timeZone)]).toEqual(expectedTimes);
+});
+
 test('resolves a repeated time to its first occurrence', () => {
   expect(toInstant('2027-10-31', '02:30', MADRID)).toBe(Date.parse('2027-10-31T00:30Z'));
 });

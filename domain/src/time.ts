@@ -36,6 +36,10 @@ export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarD
   return formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
+export function isSameYear(first: CalendarDate, second: CalendarDate): boolean {
+  return first.slice(0, 4) === second.slice(0, 4);
+}
+
 /** Returns the Monday of the week that contains `date`. */
 export function getWeekStart(date: CalendarDate): CalendarDate {
   const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;
@@ -48,8 +52,28 @@ export function listWeekDays(date: CalendarDate): CalendarDate[] {
   return Array.from({ length: 7 }, (_, dayIndex) => addCalendarDays(weekStart, dayIndex));
 }
 
-function getOffsetMs(instant: Instant, timeZone: string): number {
+function calculateOffsetMs(instant: Instant, timeZone: string): number {
   return tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
+}
+
+const midnightOffsetCache = new Map<string, number>();
+
+/** Returns the offset of `timeZone` at UTC midnight, `dayIndex` days after the epoch. */
+function getMidnightOffsetMs(dayIndex: number, timeZone: string): number {
+  const key = `${timeZone} ${dayIndex}`;
+  const offsetMs = midnightOffsetCache.get(key) ?? calculateOffsetMs(dayIndex * DAY_MS, timeZone);
+  midnightOffsetCache.set(key, offsetMs);
+  return offsetMs;
+}
+
+/**
+ * Memoized per UTC day, because on Hermes `tzOffset` runs a slow `Intl` polyfill. No zone changes its offset twice
+ * within 24 hours, so a day that starts and ends with the same offset has that offset throughout.
+ */
+function getOffsetMs(instant: Instant, timeZone: string): number {
+  const dayIndex = Math.floor(instant / DAY_MS);
+  const offsetMs = getMidnightOffsetMs(dayIndex, timeZone);
+  return offsetMs === getMidnightOffsetMs(dayIndex + 1, timeZone) ? offsetMs : calculateOffsetMs(instant, timeZone);
 }
 
 /** Returns the epoch milliseconds whose UTC fields equal the wall-clock fields of `instant` in `timeZone`. */

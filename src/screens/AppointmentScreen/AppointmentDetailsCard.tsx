@@ -1,6 +1,7 @@
-import { getPatientName, type Appointment, type Patient } from '@sorrel/domain';
+import { getCalendarDate, getPatientName, isSameYear, type Appointment, type Patient } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { usePractice } from '../../auth/PracticeContext';
 import { AppointmentStateBadge } from '../../components/AppointmentStateBadge';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
@@ -36,11 +37,12 @@ export function AppointmentDetailsCard({ appointment, patient }: AppointmentDeta
   const formatDemographics = useDemographicsFormatter();
   const getMemberName = useMemberNames();
   const today = useToday();
+  const { timezone } = usePractice().practice;
 
   const { start, source, cancelReason } = appointment;
   const patientName = patient ? getPatientName(patient) : appointment.patientName;
   const demographics = patient ? formatDemographics(patient) : '';
-  const isThisYear = new Date(start).getUTCFullYear() === new Date(today).getUTCFullYear();
+  const isThisYear = isSameYear(getCalendarDate(start, timezone), today);
   const date = capitalizeText(formatDate(start, isThisYear ? 'long' : 'weekdayDate'));
   const duration = t('duration', { minutes: appointment.durationMin });
 

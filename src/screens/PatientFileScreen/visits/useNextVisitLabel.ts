@@ -1,4 +1,4 @@
-import { addCalendarDays, getAppointmentEnd, getCalendarDate } from '@sorrel/domain';
+import { addCalendarDays, getAppointmentEnd, getCalendarDate, isSameYear } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 import { usePractice } from '../../../auth/PracticeContext';
 import { isAppointmentActive, useUpcomingVisits } from '../../../hooks/appointments';
@@ -20,6 +20,5 @@ export function useNextVisitLabel(patientId: string): string | undefined {
   const time = formatTime(nextVisit.start);
   if (date === today) return t('visits.nextToday', { time });
   if (date === addCalendarDays(today, 1)) return t('visits.nextTomorrow', { time });
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-  return t('visits.nextOnDate', { date: formatDate(date, isThisYear ? 'dayMonth' : 'medium'), time });
+  return t('visits.nextOnDate', { date: formatDate(date, isSameYear(date, today) ? 'dayMonth' : 'medium'), time });
 }

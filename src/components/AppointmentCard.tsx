@@ -17,8 +17,8 @@ import { ConfirmAppointmentButton } from './ConfirmAppointmentButton';
 import { SwipeActionRow } from './SwipeActionRow';
 import { Touchable } from './Touchable';
 
-/** The window width, less the time column, that Confirm needs to fit beside the text at the normal text size. */
-const MIN_INLINE_CONFIRM_WIDTH = 316;
+/** The window width, less the time column, that each part needs to fit beside the text at the normal text size. */
+const MIN_INLINE_WIDTHS = { time: 180, confirm: 316 };
 
 interface AppointmentCardProps {
   appointment: Appointment;
@@ -48,7 +48,9 @@ export const AppointmentCard = memo(function AppointmentCard({
   const title = isInPatientFile ? capitalizeText(formatDate(start, 'weekdayDate')) : patientName || t('common:patient');
   const description = [appointment.type, !isOwnAppointment && providerName].filter(Boolean).join(' · ');
   const timeColumnWidth = useLocale().is24Hour ? 46 : 72;
-  const isConfirmInline = width / fontScale - timeColumnWidth >= MIN_INLINE_CONFIRM_WIDTH;
+  const availableWidth = width / fontScale - timeColumnWidth;
+  const isTimeInline = availableWidth >= MIN_INLINE_WIDTHS.time;
+  const isConfirmInline = availableWidth >= MIN_INLINE_WIDTHS.confirm;
 
   function openAppointment() {
     cacheAppointment(appointment);
@@ -62,12 +64,12 @@ export const AppointmentCard = memo(function AppointmentCard({
         onPress={openAppointment}
         style={[styles.summary, isConfirmInline && styles.inlineSummary]}
       >
-        <View style={{ minWidth: timeColumnWidth * fontScale }}>
+        <View style={isTimeInline ? { minWidth: timeColumnWidth * fontScale } : styles.stackedTime}>
           <AppText variant="bodyStrong">{time}</AppText>
           <AppText variant="caption">{duration}</AppText>
         </View>
         {!isInPatientFile && <Avatar name={patientName} size={36} />}
-        <View style={[styles.details, { flexBasis: 80 * fontScale }]}>
+        <View style={styles.details}>
           <AppText variant="bodyStrong" color={state === 'cancelled' ? 'textSecondary' : 'text'} numberOfLines={3}>
             {title}
           </AppText>
@@ -117,7 +119,8 @@ const styles = StyleSheet.create({
     paddingLeft: 18,
   },
   inlineSummary: { flex: 1 },
-  details: { flexGrow: 1, flexShrink: 1, gap: 3, paddingBottom: 2 },
+  stackedTime: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
+  details: { flexGrow: 1, flexShrink: 1, flexBasis: 80, gap: 3, paddingBottom: 2 },
   inlineAction: { paddingRight: 12 },
   stackedAction: { paddingLeft: 18, paddingRight: 12, paddingBottom: 12 },
 });

@@ -18,7 +18,7 @@ export const tour: Tour = {
   async run({ page, t, pressControl, waitForText, saveScreenshot }) {
     await waitForText('Lucía Fernández');
     await saveScreenshot('agenda-day');
-    await swipeLeft(page.getByRole('button', { name: /^10:00, Lucía Fernández/ }));
+    await swipeLeft(page.getByRole('button', { name: /^10:00.*Lucía Fernández/ }));
     await saveScreenshot('agenda-swipe');
     await pressControl(t('appointment:actions.cancel'));
     await pressControl(t('appointment:cancellation.keep'));
@@ -43,7 +43,7 @@ export const tour: Tour = {
     await waitForText(t('common:notCached.title'));
     await saveScreenshot('agenda-not-cached');
     await pressControl(t('agenda:backToToday'));
-    await pressControl(t('appointment:actions.confirmAt', { time: '11:30' }));
+    await page.getByText(t('appointment:actions.confirm'), { exact: true }).first().click();
     await waitForText(t('errors:offline'));
     await saveScreenshot('agenda-offline');
   },

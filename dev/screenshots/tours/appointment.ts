@@ -3,12 +3,12 @@ import type { Tour } from '../Tour';
 export const tour: Tour = {
   login: 'owner',
   async run({ page, t, pressControl, fillField, waitForText, saveScreenshot }) {
-    await pressControl('11:30, Amara Okafor');
+    await pressControl('Amara Okafor');
     await waitForText(t('patients:sexes.female'));
     await saveScreenshot('appointment-pending');
     await pressControl(t('common:actions.back'));
 
-    await pressControl('10:00, Lucía Fernández');
+    await pressControl('Lucía Fernández');
     await waitForText(t('patients:sexes.female'));
     await saveScreenshot('appointment-confirmed');
 

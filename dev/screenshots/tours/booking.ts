@@ -16,13 +16,10 @@ export const tour: Tour = {
     await saveScreenshot('booking-empty');
     await pressControl(t('common:actions.back'));
 
-    await pressControl('10:00, Lucía Fernández');
+    await pressControl('Lucía Fernández');
     await pressControl(t('appointment:actions.openFile'));
     await pressControl(t('patientFile:segments.visits'), 'tab');
-    await page
-      .getByRole('button', { name: /^10:00, / })
-      .first()
-      .waitFor();
+    await waitForText(t('appointment:visits.upcoming'));
     await saveScreenshot('booking-visits');
 
     await pressControl(t('patientFile:book'));

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { getWeekStart } from '@sorrel/domain';
+import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type FlatList } from 'react-native';
 import { usePermission } from '../../auth/PracticeContext';
 import { ActionButton } from '../../components/ActionButton';
 import { AppointmentCard } from '../../components/AppointmentCard';
@@ -30,7 +31,8 @@ export function AgendaScreen() {
   const styles = useStyles();
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
-  const isWindowTall = useWindowDimensions().height >= MIN_EMPTY_ACTION_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isWindowTall = height / fontScale >= MIN_EMPTY_ACTION_WINDOW_HEIGHT;
   const getMemberName = useMemberNames();
   const canBook = usePermission('schedule.edit');
   const today = useToday();
@@ -38,6 +40,11 @@ export function AgendaScreen() {
   const { listQuery, appointmentsByDate, pendingCount } = useAgendaData(selection);
 
   const { date, period, providerUserId, isPendingFilterOn } = selection;
+  const listRef = useRef<FlatList<AgendaRow>>(null);
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [date, period, isPendingFilterOn]);
+
   const isTodayListed = period === 'day' ? date === today : getWeekStart(date) === getWeekStart(today);
   const bookAction = { label: t('book'), onPress: () => navigation.navigate('Booking', { date, providerUserId }) };
   const emptyState = isPendingFilterOn ? (
@@ -80,8 +87,7 @@ export function AgendaScreen() {
         onChangeWeek={selection.changeWeek}
       />
       <QueryList
-        // A new key resets the scroll position.
-        key={isPendingFilterOn ? 'pending' : `${period} ${date}`}
+        ref={listRef}
         query={listQuery}
         renderItem={renderRow}
         ListHeaderComponent={<AgendaListHeader selection={selection} pendingCount={pendingCount} />}

@@ -67,6 +67,16 @@ describe('createPatient', () => {
     await expect(associate.api.createPatient(request)).rejects.toMatchObject({ reason: 'not_allowed' });
   });
 
+  test.each(['medicalHistories', 'tests'])(
+    'rejects the id of a deleted patient who has a record in %s',
+    async (collection) => {
+      const { owner, patientId, request } = await createFixture();
+      await createDocument(collection, { id: patientId, patientId });
+
+      await expect(owner.api.createPatient(request)).rejects.toMatchObject({ reason: 'not_allowed' });
+    },
+  );
+
   test('limits the birth date to today in the practice time zone', async () => {
     const { owner, request } = await createFixture();
     const api = createApi(owner.id, { clock: { getNow: () => Date.parse('2027-02-01T23:30Z') } });

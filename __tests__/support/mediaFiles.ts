@@ -1,8 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { countMediaChunks, getMediaChunkRange } from '@sorrel/domain';
 
-const PARALLEL_CHUNK_COUNT = 3;
-
 export const PNG_BYTES = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
   'base64',
@@ -24,11 +22,9 @@ export function uploadChunk(api, key, bytes, chunkIndex) {
   return api.uploadMediaChunk({ key, chunkIndex, base64: bytes.toString('base64', offset, offset + length) });
 }
 
-/** Uploads the chunks from `startIndex` up to but excluding `endIndex`, in parallel batches. */
-export async function uploadChunks(api, key, bytes, startIndex, endIndex = countMediaChunks(bytes.length)) {
-  for (let batchStart = startIndex; batchStart < endIndex; batchStart += PARALLEL_CHUNK_COUNT) {
-    const length = Math.min(PARALLEL_CHUNK_COUNT, endIndex - batchStart);
-    await Promise.all(Array.from({ length }, (_, offset) => uploadChunk(api, key, bytes, batchStart + offset)));
+export async function uploadChunks(api, key, bytes, startIndex) {
+  for (let chunkIndex = startIndex; chunkIndex < countMediaChunks(bytes.length); chunkIndex += 1) {
+    await uploadChunk(api, key, bytes, chunkIndex);
   }
 }
 

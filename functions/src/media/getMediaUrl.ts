@@ -11,8 +11,11 @@ export function getMediaUrl(context: CallContext, { key }: MediaRequest): Promis
       const media = await findMedia(transaction, context, key);
       assertAllowed(media?.state === 'complete');
       await authorizeMediaParent(transaction, context, media, 'clinical.view');
-      // A test's file is private to its uploader until the test is saved.
-      if (media.parentType === 'test') assertAllowed(media.attached || media.uploaderId === context.userId);
+      // A file that its test does not reference, yet or any longer, is private to its uploader.
+      if (media.parentType === 'test' && media.uploaderId !== context.userId) {
+        const test = await transaction.get(context.firestore.doc(`tests/${media.parentId}`));
+        assertAllowed(test.get('fileKey') === key);
+      }
 
       const token = createMediaToken(context, { key, generation: media.generation });
       return { path: `/serveMedia?token=${token}`, contentType: media.contentType, sizeBytes: media.sizeBytes };

@@ -3,6 +3,7 @@ import { addAuditEvent } from '../core/addAuditEvent';
 import { assertAllowed, authorizeMember } from '../core/authorization';
 import type { CallContext } from '../core/context';
 import { assertNotInFuture } from './assertNotInFuture';
+import { hasClinicalRecords } from './hasClinicalRecords';
 import { buildPatientDerivedFields } from './syncPatientDerivedFields';
 import { applyPatientUpdate, PATIENT_EDIT_PERMISSIONS } from './updatePatient';
 
@@ -20,6 +21,8 @@ export async function createPatient(context: CallContext, request: CreatePatient
       return;
     }
 
+    // Clinical records are authorized through their patient, so reusing a deleted patient's id would expose them.
+    assertAllowed(!(await hasClinicalRecords(context, patientId)));
     await assertNotInFuture(transaction, context, practiceId, { field: 'birthDate', value: details.birthDate });
     transaction.create(document.ref, {
       ...details,

@@ -4,8 +4,7 @@ import type { ServerContext } from '../core/context';
 import { defineCallable } from '../core/defineCallable';
 import { assignPatient } from './assignPatient';
 import { createPatient } from './createPatient';
-import { propagatePatientName } from './propagatePatientName';
-import { syncPatientDerivedFields } from './syncPatientDerivedFields';
+import { handlePatientWrite } from './handlePatientWrite';
 import { updatePatient } from './updatePatient';
 
 export function createPatientsFunctions(context: ServerContext) {
@@ -13,10 +12,8 @@ export function createPatientsFunctions(context: ServerContext) {
     createPatient: defineCallable(context, createPatientRequestSchema, createPatient),
     updatePatient: defineCallable(context, updatePatientRequestSchema, updatePatient),
     assignPatient: defineCallable(context, assignPatientRequestSchema, assignPatient),
-    syncPatient: onDocumentWritten({ document: 'patients/{patientId}', retry: true }, async ({ data, params }) => {
-      await syncPatientDerivedFields(context, params.patientId);
-      const hasNewName = ['firstName', 'lastName'].some((field) => data?.before.get(field) !== data?.after.get(field));
-      if (hasNewName) await propagatePatientName(context, params.patientId);
+    syncPatient: onDocumentWritten({ document: 'patients/{patientId}', retry: true }, async ({ data }) => {
+      if (data) await handlePatientWrite(context, data);
     }),
   };
 }

@@ -8,15 +8,27 @@ import { waitUntil } from '../support/waitUntil';
 
 const PLAN = { title: 'Mediterranean', goals: 'Lose 3 kg', content: 'Oats', startDate: '2026-11-02', state: 'active' };
 
-/** Opens, on 8 January 2027, the file of a woman of 41 who has one measurement and one plan. */
-async function openPatientFile(patientFields = {}) {
-  const practice = await createSyncedPractice();
-  const { id: patientId } = await practice.createPatient(patientFields);
+let practice, patientId, planPath, historyPath;
+
+beforeAll(async () => {
+  practice = await createSyncedPractice();
+  patientId = (await practice.createPatient({ phone: '+1 (202) 555-0142', email: 'lucia@example.com' })).id;
+  historyPath = `medicalHistories/${patientId}`;
   const takenAt = practice.toTimestamp('2026-12-11T10:00');
   await createDocument('measurements', { patientId, takenAt, weightKg: 70, heightCm: 164 });
-  const plan = await createDocument('plans', { ...PLAN, patientId });
-  const app = await renderPatientFile(practice.owner, { clock: createFakeClock(Date.UTC(2027, 0, 8, 12)) });
-  return { ...practice, app, patientId, planPath: `plans/${plan.id}`, historyPath: `medicalHistories/${patientId}` };
+});
+
+beforeEach(async () => {
+  const planReference = firestore.collection('plans').doc();
+  const batch = firestore.batch().set(firestore.doc(historyPath), { patientId });
+  for (const { id } of await listDocuments('plans', { patientId })) batch.delete(firestore.doc(`plans/${id}`));
+  await batch.set(planReference, { ...PLAN, patientId }).commit();
+  planPath = planReference.path;
+});
+
+/** Opens, on 8 January 2027, the file of a woman of 41 who has one measurement and one plan. */
+function openPatientFile() {
+  return renderPatientFile(practice.owner, { clock: createFakeClock(Date.UTC(2027, 0, 8, 12)) });
 }
 
 async function openPlan() {
@@ -31,7 +43,7 @@ async function openNewPlan() {
 }
 
 test('calls and emails the patient from the header', async () => {
-  const { app } = await openPatientFile({ phone: '+1 (202) 555-0142', email: 'lucia@example.com' });
+  const app = await openPatientFile();
 
   await pressButton('Call');
   await selectMenuOption('Send email');
@@ -40,21 +52,25 @@ test('calls and emails the patient from the header', async () => {
 });
 
 describe('history', () => {
-  test('shows an edited section with its author and time, and the others as not recorded', async () => {
-    await openPatientFile();
-
+  test('shows a saved section with its author and time, without waiting for the listener', async () => {
+    const edit = { section: 'habits', text: 'Walks daily', baseRevision: 0 };
+    await practice.owner.api.updateHistorySection({ patientId, edit });
+    const app = await openPatientFile();
+    await screen.findByText(/^Irene Castro · /);
     await pressButton('Edit allergies');
     await fillField('Allergies', 'Peanuts');
+    app.proxy.setMode('cut', ['firestore']);
+
     await pressButton('Save');
 
-    expect(await screen.findByText(/^Irene Castro · \d+ \w+ \d{4}, \d\d:\d\d$/)).toBeOnTheScreen();
-    expect(screen.getByText('Peanuts')).toBeOnTheScreen();
-    expect(screen.getAllByText('Not recorded')).toHaveLength(3);
+    expect(await screen.findByText('Peanuts')).toBeOnTheScreen();
+    expect(screen.getAllByText(/^Irene Castro · \d+ \w+ \d{4}, \d\d:\d\d$/)).toHaveLength(2);
+    expect(screen.getAllByText('Not recorded')).toHaveLength(2);
   });
 
   test('overwrites nothing when a colleague edits the same section, and can keep both texts', async () => {
-    const { createMember, patientId, historyPath } = await openPatientFile();
-    const colleague = await createMember('owner');
+    await openPatientFile();
+    const colleague = await practice.createMember('owner');
     await pressButton('Edit allergies');
     await fillField('Allergies', 'Peanuts');
     const edit = { section: 'allergies', text: 'Shellfish', baseRevision: 0 };
@@ -71,7 +87,7 @@ describe('history', () => {
   });
 
   test('keeps the typed text when the save fails, and asks before discarding it', async () => {
-    const { app } = await openPatientFile();
+    const app = await openPatientFile();
     await pressButton('Edit habits');
     await fillField('Habits', 'Walks daily');
     app.setNetworkMode('cut');
@@ -85,7 +101,7 @@ describe('history', () => {
   });
 
   test('stores the Pregnant switch', async () => {
-    const { historyPath } = await openPatientFile();
+    await openPatientFile();
 
     fireEvent(await screen.findByLabelText('Pregnant'), 'valueChange', true);
 
@@ -95,9 +111,11 @@ describe('history', () => {
 });
 
 describe('plans', () => {
-  test('creates a plan and shows it', async () => {
-    const { patientId } = await openPatientFile();
+  test('creates a plan and lists it, without waiting for the listener', async () => {
+    const app = await openPatientFile();
     await openNewPlan();
+    await screen.findByText('Mediterranean', { hidden: true });
+    app.proxy.setMode('cut', ['firestore']);
 
     await fillField('Title', 'More fiber');
     await pickDateTime('Start date', '2027-02-01');
@@ -108,16 +126,19 @@ describe('plans', () => {
     expect(await listDocuments('plans', { patientId, title: 'More fiber' })).toMatchObject([
       { content: 'Legumes twice a week', startDate: '2027-02-01', state: 'active' },
     ]);
+    await pressButton('Back');
+    expect(await screen.findByRole('button', { name: /More fiber/ })).toBeOnTheScreen();
   });
 
   test.each([
-    ['Keep both', { goals: 'Sleep 8 hours\n\nLose 5 kg', startDate: '2026-11-02' }],
+    ['Keep both', { goals: 'Sleep 8 hours\n\nLose 5 kg', content: 'Rye bread', startDate: '2026-12-01' }],
     ['Keep saved version', { goals: 'Sleep 8 hours', startDate: '2026-12-01' }],
   ])('resolves a concurrent edit with "%s"', async (choice, expectedFields) => {
-    const { planPath } = await openPatientFile();
+    await openPatientFile();
     await openPlan();
     await pressButton('Edit');
     await fillField('Goals', 'Lose 5 kg');
+    await fillField('Meals and guidance', 'Rye bread');
     await firestore.doc(planPath).update({ goals: 'Sleep 8 hours', startDate: '2026-12-01' });
 
     await pressButton('Save');
@@ -128,7 +149,7 @@ describe('plans', () => {
   });
 
   test('archives a plan', async () => {
-    const { planPath } = await openPatientFile();
+    await openPatientFile();
     await openPlan();
 
     await selectMenuOption('Archive plan');
@@ -139,7 +160,7 @@ describe('plans', () => {
   });
 
   test('duplicates a plan as a new one that starts today, leaving the original unchanged', async () => {
-    const { patientId, planPath } = await openPatientFile();
+    await openPatientFile();
     await openPlan();
 
     await selectMenuOption('Duplicate');
@@ -183,11 +204,11 @@ describe('energy estimate', () => {
   });
 
   test('disappears when the patient is marked pregnant', async () => {
-    const { owner, patientId } = await openPatientFile();
+    await openPatientFile();
     await openNewPlan();
     const estimate = await screen.findByText('Energy estimate');
 
-    await owner.api.updateHistorySection({ patientId, pregnant: true });
+    await practice.owner.api.updateHistorySection({ patientId, pregnant: true });
 
     await waitFor(() => expect(estimate).not.toBeOnTheScreen());
   });
@@ -195,7 +216,7 @@ describe('energy estimate', () => {
 
 describe('allergy notice', () => {
   test('changes from "none recorded" to the allergies when they are recorded', async () => {
-    const { historyPath } = await openPatientFile();
+    await openPatientFile();
     await openNewPlan();
     await screen.findByText('No allergies recorded');
 
@@ -205,8 +226,8 @@ describe('allergy notice', () => {
   });
 
   test('says "not loaded" when the history is not cached', async () => {
-    const { app, createPatient } = await openPatientFile();
-    await createPatient({ firstName: 'Tom' });
+    const app = await openPatientFile();
+    await practice.createPatient({ firstName: 'Tom' });
     await pressButton('Back');
     await screen.findByText('Tom Fernández');
     app.setOnline(false);

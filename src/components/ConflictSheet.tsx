@@ -11,6 +11,8 @@ export interface ConflictField<Name extends string> {
   label: string;
   localText: string;
   storedText: string;
+  /** The text when editing began. If only one version differs from it, "Keep both" takes that version. */
+  baseText?: string;
   /** True joins the two texts on one line for "Keep both". */
   isSingleLine?: boolean;
 }
@@ -22,7 +24,9 @@ interface ConflictSheetProps<Name extends string> {
   onClose(): void;
 }
 
-function combineTexts({ localText, storedText, isSingleLine }: ConflictField<string>): string {
+function combineTexts({ localText, storedText, baseText, isSingleLine }: ConflictField<string>): string {
+  if (storedText === baseText) return localText;
+  if (localText === baseText) return storedText;
   if (localText.startsWith(storedText)) return localText;
   if (storedText.startsWith(localText)) return storedText;
   return [storedText, localText].join(isSingleLine ? ' / ' : '\n\n');

@@ -1,4 +1,11 @@
-import { createEmptyHistory, type MedicalHistory, type Patient, type Plan } from '@sorrel/domain';
+import {
+  calculateTextRevision,
+  createEmptyHistory,
+  type HistorySection,
+  type MedicalHistory,
+  type Patient,
+  type Plan,
+} from '@sorrel/domain';
 import { useCallback, useEffect } from 'react';
 import {
   buildFormResponsesQuery,
@@ -12,15 +19,18 @@ import {
 } from '../api/patientFile';
 import { PATIENT_LIST_KEY } from '../api/patients';
 import type { Page } from '../api/remoteQuery';
+import { usePractice } from '../auth/PracticeContext';
+import { useDependencies } from '../dependencies/DependenciesContext';
+import type { QuerySettings } from '../offline/cache/useCachedQuery';
 import { useCache } from './useCache';
 import { useCallable } from './useCallable';
-import { usePagedQuery } from './usePagedQuery';
+import { PAGE_SIZE, usePagedQuery } from './usePagedQuery';
 import { useRemoteQuery } from './useRemoteQuery';
 
 /** A denial evicts the patient's cached file and removes their row from the cached lists. */
-export function usePatient(patientId: string) {
+export function usePatient(patientId: string, settings?: QuerySettings) {
   const cache = useCache();
-  const query = useRemoteQuery(buildPatientQuery(patientId));
+  const query = useRemoteQuery(buildPatientQuery(patientId), settings);
   const isDenied = query.error?.reason === 'not_allowed';
 
   useEffect(() => {
@@ -32,6 +42,18 @@ export function usePatient(patientId: string) {
   }, [cache, isDenied, patientId]);
 
   return query;
+}
+
+/** Caches the accepted fields before the mutation settles, because the listener may deliver them later. */
+export function usePatientUpdate() {
+  const cache = useCache();
+  return useCallable('updatePatient', {
+    onSuccess: (_response, { patientId, ...fields }) =>
+      cache.updateData<Patient | null>(
+        buildPatientQuery(patientId).key,
+        (patient) => patient && { ...patient, ...fields },
+      ),
+  });
 }
 
 // The hooks below require `clinical.view`.
@@ -51,6 +73,26 @@ export function usePregnancyUpdate() {
         pregnant,
       })),
   });
+}
+
+/** Returns a function that caches a `text` that the server has accepted, unless the listener has delivered it. */
+export function useHistorySectionCaching(patientId: string, section: HistorySection): (text: string) => Promise<void> {
+  const cache = useCache();
+  const { clock } = useDependencies();
+  const { userId } = usePractice().membership;
+
+  return function cacheHistorySection(text) {
+    const metadata = { revision: calculateTextRevision(text), updatedAt: clock.getNow(), updatedBy: userId };
+    return cache.updateData<MedicalHistory | null>(buildHistoryQuery(patientId).key, (cachedHistory) => {
+      const history = cachedHistory ?? createEmptyHistory(patientId);
+      if (history.sections[section] === text) return cachedHistory;
+      return {
+        ...history,
+        sections: { ...history.sections, [section]: text },
+        sectionMetadata: { ...history.sectionMetadata, [section]: metadata },
+      };
+    });
+  };
 }
 
 export function useMeasurements(patientId: string) {
@@ -73,6 +115,22 @@ export function usePlan(patientId: string, planId: string) {
 export function usePlanCaching(): (plan: Plan) => void {
   const cache = useCache();
   return useCallback((plan) => cache.setData(buildPlanQuery(plan.patientId, plan.id), plan), [cache]);
+}
+
+/** Returns a function that also caches an accepted `plan` in its list, because the listener may deliver it later. */
+export function useSavedPlanCaching(): (plan: Plan) => Promise<void> {
+  const cache = useCache();
+  const cachePlan = usePlanCaching();
+
+  return function cacheSavedPlan(plan) {
+    cachePlan(plan);
+    return cache.updateData<Page<Plan>>(buildPlansQuery(plan.patientId, PAGE_SIZE).key, (page) => ({
+      ...page,
+      rows: [plan, ...page.rows.filter(({ id }) => id !== plan.id)].sort(
+        (first, second) => first.state.localeCompare(second.state) || second.startDate.localeCompare(first.startDate),
+      ),
+    }));
+  };
 }
 
 export function useSignedConsultations(patientId: string) {

@@ -1,7 +1,6 @@
-import { buildPatientQuery } from '../api/patientFile';
-import { useRemoteQuery } from './useRemoteQuery';
+import { usePatient } from './patientFile';
 
 /** Makes no request for an empty `patientId`. */
 export function useOptionalPatient(patientId: string) {
-  return useRemoteQuery(buildPatientQuery(patientId), { isEnabled: patientId !== '' }).data;
+  return usePatient(patientId, { isEnabled: patientId !== '' }).data;
 }

@@ -102,8 +102,9 @@ export class DownloadCache {
         if (!entries.some((entry) => entry.key === key)) await files.removeDirectory(this.buildDirectoryName(key));
       }
       const json = JSON.stringify(entries);
-      if (json !== JSON.stringify(storedEntries))
+      if (json !== JSON.stringify(storedEntries)) {
         await files.writeBase64(indexName, Buffer.from(json).toString('base64'));
+      }
       return entries;
     });
   }

@@ -58,5 +58,5 @@ export const DatePartInput = memo(function DatePartInput({ ref, part, value, err
 const styles = StyleSheet.create({
   column: { flex: 2, gap: 4 },
   yearColumn: { flex: 3 },
-  input: { paddingHorizontal: 8, textAlign: 'center', fontSize: TEXT_VARIANTS.body.fontSize },
+  input: { paddingHorizontal: 8, paddingVertical: 12, textAlign: 'center', fontSize: TEXT_VARIANTS.body.fontSize },
 });

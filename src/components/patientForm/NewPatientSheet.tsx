@@ -1,7 +1,7 @@
 import type { Patient } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
-import { useConfirmation } from '../ConfirmationProvider';
 import { Sheet } from '../Sheet';
+import { useDiscardConfirmation } from '../useDiscardConfirmation';
 import { usePatientCreation } from './usePatientCreation';
 
 interface NewPatientSheetProps {
@@ -10,24 +10,17 @@ interface NewPatientSheetProps {
 }
 
 export function NewPatientSheet({ onSelect, onClose }: NewPatientSheetProps) {
-  const { t } = useTranslation(['common', 'patients']);
-  const requestConfirmation = useConfirmation();
+  const { t } = useTranslation('patients');
+  const confirmDiscard = useDiscardConfirmation();
   const { isDirty, fields, footer, duplicateSheet } = usePatientCreation(onSelect);
 
   async function confirmClose() {
-    const isConfirmed = await requestConfirmation({
-      title: t('unsavedChanges.title'),
-      message: t('unsavedChanges.message'),
-      confirmLabel: t('actions.discard'),
-      cancelLabel: t('unsavedChanges.keepEditing'),
-      isDestructive: true,
-    });
-    if (isConfirmed) onClose();
+    if (await confirmDiscard()) onClose();
   }
 
   return (
     <>
-      <Sheet title={t('patients:add')} onClose={isDirty ? confirmClose : onClose} footer={footer}>
+      <Sheet title={t('add')} onClose={isDirty ? confirmClose : onClose} footer={footer}>
         {fields}
       </Sheet>
       {duplicateSheet}

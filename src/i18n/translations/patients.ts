@@ -15,7 +15,7 @@ export const patients = defineTranslations({
     noArchived: { title: 'No archived patients', message: 'You can archive a patient from the menu in their file.' },
     search: {
       label: 'Search patients',
-      placeholder: 'Name or end of phone',
+      placeholder: 'Name or phone',
       clear: 'Clear search',
       manyMatches: 'Many patients match. Type more of the name to narrow the list.',
       cachedOnly: 'Weak or no connection. Showing only the patients saved on this phone.',
@@ -58,7 +58,7 @@ export const patients = defineTranslations({
     },
     search: {
       label: 'Buscar pacientes',
-      placeholder: 'Nombre o final del teléfono',
+      placeholder: 'Nombre o teléfono',
       clear: 'Borrar la búsqueda',
       manyMatches: 'Hay muchas coincidencias. Escribe más letras del nombre para acotar la lista.',
       cachedOnly: 'Conexión débil o nula. Solo se muestran los pacientes guardados en este teléfono.',
@@ -108,7 +108,7 @@ export const patients = defineTranslations({
     },
     search: {
       label: 'Buscar pacientes',
-      placeholder: 'Nome ou final do telefone',
+      placeholder: 'Nome ou telefone',
       clear: 'Limpar a busca',
       manyMatches: 'Há muitos resultados. Digite mais letras do nome para reduzir a lista.',
       cachedOnly: 'Conexão fraca ou ausente. Mostrando apenas os pacientes salvos neste celular.',

@@ -1,3 +1,4 @@
+import { canEditClinicalText } from './patientRoutes';
 import { requirePermission, type RouteTable } from './RouteTable';
 
 export type TestRouteParams = {
@@ -16,7 +17,7 @@ export const testRoutes: RouteTable<TestRouteParams> = {
     getComponent: () => require('../../screens/TestResultScreen').TestResultScreen,
   },
   TestResultForm: {
-    isAllowed: requirePermission('clinical.edit'),
+    isAllowed: canEditClinicalText,
     getComponent: () => require('../../screens/TestResultFormScreen').TestResultFormScreen,
   },
 };

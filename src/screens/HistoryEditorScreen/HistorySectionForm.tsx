@@ -9,6 +9,7 @@ import { ControlledTextField } from '../../components/ControlledTextField';
 import { SaveFooter } from '../../components/SaveFooter';
 import { ScreenContent } from '../../components/ScreenContent';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
+import { useHistorySectionCaching } from '../../hooks/patientFile';
 import { useRevisionedSave } from '../../hooks/useRevisionedSave';
 import { styles } from './styles';
 
@@ -26,15 +27,20 @@ export function HistorySectionForm({ patientId, section, initialText }: HistoryS
   const form = useForm({ resolver: yupResolver(formSchema), defaultValues: { text: initialText } });
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
   const save = useRevisionedSave('updateHistorySection', calculateTextRevision(initialText));
+  const cacheHistorySection = useHistorySectionCaching(patientId, section);
   const label = t(`sections.${section}`);
 
-  function closeEditor() {
+  function showSavedText(text: string) {
+    void cacheHistorySection(text);
     allowLeaving();
     navigation.goBack();
   }
 
   const submitForm = form.handleSubmit(({ text }) =>
-    save.sendRequest((baseRevision) => ({ patientId, edit: { section, text, baseRevision } }), closeEditor),
+    save.sendRequest(
+      (baseRevision) => ({ patientId, edit: { section, text, baseRevision } }),
+      () => showSavedText(text),
+    ),
   );
 
   function saveChosenText({ text }: { text: string }) {

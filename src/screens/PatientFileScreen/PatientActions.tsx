@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { usePractice } from '../../auth/PracticeContext';
 import { Button } from '../../components/Button';
 import { useSnackbar } from '../../components/SnackbarProvider';
-import { useCallable } from '../../hooks/useCallable';
+import { usePatientUpdate } from '../../hooks/patientFile';
 import { ChatButton } from './ChatButton';
 import { styles } from './styles';
 import { useContactActions } from './useContactActions';
@@ -19,10 +19,12 @@ export function PatientActions({ patient }: { patient: Patient }) {
   const { membership } = usePractice();
   const { showSnackbar, showError } = useSnackbar();
   const { callPatient } = useContactActions(patient);
-  const restoration = useCallable('updatePatient', {
-    onSuccess: () => showSnackbar(t('restore.done')),
-    onError: showError,
-  });
+  const restoration = usePatientUpdate();
+
+  async function restorePatient() {
+    await restoration.mutateAsync({ patientId: patient.id, archived: false });
+    showSnackbar(t('restore.done'));
+  }
 
   return (
     <ScrollView
@@ -51,8 +53,7 @@ export function PatientActions({ patient }: { patient: Patient }) {
           {...BUTTON_PROPS}
           label={t('restore.action')}
           icon="archive-arrow-up-outline"
-          isBusy={restoration.isPending}
-          onPress={() => restoration.mutate({ patientId: patient.id, archived: false })}
+          onPress={() => restorePatient().catch(showError)}
         />
       )}
     </ScrollView>

@@ -8,7 +8,7 @@ import type { SheetOption } from '../../components/OptionSheet';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { Sheet } from '../../components/Sheet';
 import { useSnackbar } from '../../components/SnackbarProvider';
-import { useCallable } from '../../hooks/useCallable';
+import { usePatientUpdate } from '../../hooks/patientFile';
 import { AssignmentSheet } from './AssignmentSheet';
 import { PersonalDetails } from './PersonalDetails';
 import { useContactActions } from './useContactActions';
@@ -22,10 +22,7 @@ export function PatientMenu({ patient, title }: { patient: Patient; title: strin
   const { emailPatient } = useContactActions(patient);
   const [openSheet, setOpenSheet] = useState<'details' | 'assignment'>();
   const closeSheet = () => setOpenSheet(undefined);
-  const archival = useCallable('updatePatient', {
-    onSuccess: () => showSnackbar(t('archive.done')),
-    onError: showError,
-  });
+  const archival = usePatientUpdate();
 
   async function archivePatient() {
     const isConfirmed = await requestConfirmation({
@@ -33,7 +30,9 @@ export function PatientMenu({ patient, title }: { patient: Patient; title: strin
       message: t('archive.message'),
       confirmLabel: t('archive.confirm'),
     });
-    if (isConfirmed) archival.mutate({ patientId: patient.id, archived: true });
+    if (!isConfirmed) return;
+    await archival.mutateAsync({ patientId: patient.id, archived: true });
+    showSnackbar(t('archive.done'));
   }
 
   const options: SheetOption[] = [
@@ -47,8 +46,13 @@ export function PatientMenu({ patient, title }: { patient: Patient; title: strin
       const openAssignment = () => setOpenSheet('assignment');
       options.push({ title: t('assignment.action'), icon: 'account-switch-outline', onPress: openAssignment });
     }
-    if (!patient.archived)
-      options.push({ title: t('archive.action'), icon: 'archive-outline', onPress: archivePatient });
+    if (!patient.archived) {
+      options.push({
+        title: t('archive.action'),
+        icon: 'archive-outline',
+        onPress: () => archivePatient().catch(showError),
+      });
+    }
   }
 
   return (

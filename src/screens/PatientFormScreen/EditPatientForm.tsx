@@ -6,14 +6,14 @@ import { toPatientDetails, usePatientForm } from '../../components/patientForm/u
 import { SaveFooter } from '../../components/SaveFooter';
 import { ScreenContent } from '../../components/ScreenContent';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
-import { useCallable } from '../../hooks/useCallable';
+import { usePatientUpdate } from '../../hooks/patientFile';
 
 /** Sends only the edited fields, so that a colleague's concurrent change to another field is kept. */
 export function EditPatientForm({ patient }: { patient: Patient }) {
   const navigation = useNavigation();
   const { control, formState, getValues, handleSubmit, setFocus } = usePatientForm(patient);
   const allowLeaving = useLeaveGuard(formState.isDirty);
-  const update = useCallable('updatePatient');
+  const update = usePatientUpdate();
   const [initialFields] = useState<Record<string, unknown>>(patient);
 
   function closeForm() {

@@ -6,13 +6,15 @@ import { useFormatters } from '../../i18n/useFormatters';
 const FIELD_NAMES = ['title', 'startDate', 'goals', 'content'] as const;
 
 interface PlanConflictSheetProps {
+  /** The texts when editing began. */
+  baseTexts: PlanTexts;
   localTexts: PlanTexts;
   storedTexts: PlanTexts;
   onResolve(texts: PlanTexts): void;
   onClose(): void;
 }
 
-export function PlanConflictSheet({ localTexts, storedTexts, onResolve, onClose }: PlanConflictSheetProps) {
+export function PlanConflictSheet({ baseTexts, localTexts, storedTexts, onResolve, onClose }: PlanConflictSheetProps) {
   const { t } = useTranslation('plans');
   const { formatDate } = useFormatters();
 
@@ -20,7 +22,7 @@ export function PlanConflictSheet({ localTexts, storedTexts, onResolve, onClose 
     return name === 'startDate' ? formatDate(texts.startDate) : texts[name];
   }
 
-  /** Two dates cannot be combined, so "Keep both" keeps the local one. */
+  /** Two changed dates cannot be combined, so "Keep both" keeps the local one. */
   function resolveTexts(texts: PlanTexts) {
     const isStoredDate = texts.startDate === formatField(storedTexts, 'startDate');
     onResolve({ ...texts, startDate: (isStoredDate ? storedTexts : localTexts).startDate });
@@ -29,6 +31,7 @@ export function PlanConflictSheet({ localTexts, storedTexts, onResolve, onClose 
   const fields = FIELD_NAMES.map((name) => ({
     name,
     label: t(`fields.${name}`),
+    baseText: formatField(baseTexts, name),
     localText: formatField(localTexts, name),
     storedText: formatField(storedTexts, name),
     isSingleLine: name === 'title',

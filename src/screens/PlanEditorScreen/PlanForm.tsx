@@ -1,11 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { getPlanRevision, getPlanTexts, planFormSchema, type Patient, type Plan, type PlanTexts } from '@sorrel/domain';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { SaveFooter } from '../../components/SaveFooter';
 import { ScreenContent } from '../../components/ScreenContent';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
-import { usePlanCaching } from '../../hooks/patientFile';
+import { useSavedPlanCaching } from '../../hooks/patientFile';
 import { useRevisionedSave } from '../../hooks/useRevisionedSave';
 import { PlanConflictSheet } from './PlanConflictSheet';
 import { PlanFields } from './PlanFields';
@@ -20,14 +21,15 @@ interface PlanFormProps {
 
 export function PlanForm({ patient, plan, isNew }: PlanFormProps) {
   const navigation = useNavigation();
-  const cachePlan = usePlanCaching();
-  const form = useForm<PlanTexts>({ resolver: yupResolver(planFormSchema), defaultValues: getPlanTexts(plan) });
+  const cacheSavedPlan = useSavedPlanCaching();
+  const [baseTexts] = useState(() => getPlanTexts(plan));
+  const form = useForm<PlanTexts>({ resolver: yupResolver(planFormSchema), defaultValues: baseTexts });
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
   const save = useRevisionedSave('savePlan', isNew ? 0 : getPlanRevision(plan));
   const ids = { patientId: patient.id, planId: plan.id };
 
   function showSavedPlan(texts: PlanTexts) {
-    cachePlan({ ...plan, ...texts });
+    void cacheSavedPlan({ ...plan, ...texts });
     allowLeaving();
     if (isNew) navigation.dispatch(StackActions.replace('Plan', ids));
     else navigation.goBack();
@@ -60,6 +62,7 @@ export function PlanForm({ patient, plan, isNew }: PlanFormProps) {
       </ScreenContent>
       {save.storedTexts && (
         <PlanConflictSheet
+          baseTexts={baseTexts}
           localTexts={form.getValues()}
           storedTexts={{ ...plan, ...save.storedTexts }}
           onResolve={saveChosenTexts}

@@ -5,6 +5,7 @@ import { useConfirmation } from '../../components/ConfirmationProvider';
 import type { SheetOption } from '../../components/OptionSheet';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { useSnackbar } from '../../components/SnackbarProvider';
+import { useSavedPlanCaching } from '../../hooks/patientFile';
 import { useCallable } from '../../hooks/useCallable';
 
 export function PlanMenu({ plan }: { plan: Plan }) {
@@ -12,7 +13,14 @@ export function PlanMenu({ plan }: { plan: Plan }) {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const { showSnackbar, showError } = useSnackbar();
-  const archival = useCallable('archivePlan', { onSuccess: () => showSnackbar(t('archive.done')), onError: showError });
+  const cacheSavedPlan = useSavedPlanCaching();
+  const archival = useCallable('archivePlan', {
+    async onSuccess() {
+      await cacheSavedPlan({ ...plan, state: 'archived' });
+      showSnackbar(t('archive.done'));
+    },
+    onError: showError,
+  });
 
   function duplicatePlan() {
     navigation.navigate('PlanEditor', { patientId: plan.patientId, planId: plan.id, isDuplicate: true });
@@ -28,7 +36,8 @@ export function PlanMenu({ plan }: { plan: Plan }) {
   }
 
   const options: SheetOption[] = [{ title: t('duplicate'), icon: 'content-copy', onPress: duplicatePlan }];
-  if (plan.state === 'active')
+  if (plan.state === 'active') {
     options.push({ title: t('archive.action'), icon: 'archive-outline', onPress: archivePlan });
-  return <OverflowMenu title={plan.title} options={options} />;
+  }
+  return <OverflowMenu title={plan.title || t('title')} options={options} />;
 }

@@ -50,7 +50,7 @@ export function PlanScreen({ route, navigation }: ScreenProps<'Plan'>) {
       {plan ? (
         <ScreenContent footer={footer}>
           <AppText role="heading" variant="title">
-            {plan.title}
+            {plan.title || t('title')}
           </AppText>
           <PlanStatus plan={plan} />
           <PlanTextCard label={t('fields.goals')} text={plan.goals} />

@@ -23,12 +23,13 @@ export function PlansSegment({ patient }: { patient: Patient }) {
     },
     [cachePlan, navigation],
   );
+  const hasActionButton = canEdit && query.data?.length !== 0;
 
   return (
     <>
       <QueryList
         query={query}
-        hasActionButton={canEdit}
+        hasActionButton={hasActionButton}
         renderItem={({ item }) => <PlanRow plan={item} onPress={openPlan} />}
         emptyState={
           <EmptyState
@@ -39,7 +40,7 @@ export function PlansSegment({ patient }: { patient: Patient }) {
           />
         }
       />
-      {canEdit && <ActionButton label={t('add')} onPress={openEditor} />}
+      {hasActionButton && <ActionButton label={t('add')} onPress={openEditor} />}
     </>
   );
 }

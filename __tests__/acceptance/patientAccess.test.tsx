@@ -108,7 +108,7 @@ test('reassignment replaces the open file with "Not allowed" and evicts it from 
 
   await reassignToOwner();
 
-  await waitFor(() => expect(screen.queryAllByText(/Lucía|Hypothyroidism/)).toHaveLength(0));
+  await waitFor(() => expect(screen.queryByText(/Lucía|Hypothyroidism/)).not.toBeOnTheScreen());
   expect(screen.getByText('Not allowed')).toBeVisible();
   await waitUntil(async () => expect(await listStoredQueryNames(device, associate, patient.id)).toEqual([]));
 });
@@ -118,7 +118,7 @@ test('reassignment evicts a cached file that is not open', async () => {
   const { device } = await renderPatientFile(associate);
   await waitUntil(async () => expect(await listStoredQueryNames(device, associate, patient.id)).toContain('history'));
   await pressButton('Back');
-  await waitFor(() => expect(screen.queryAllByText('Hypothyroidism', { hidden: true })).toHaveLength(0));
+  await waitFor(() => expect(screen.queryByText('Hypothyroidism', { hidden: true })).not.toBeOnTheScreen());
 
   await reassignToOwner();
 

@@ -40,7 +40,7 @@ describe('the file viewer', () => {
     await pressButton('Open file');
     await findPdfView(app);
     await pressButton('Back');
-    await waitFor(() => expect(screen.UNSAFE_queryByType(app.device.views.PdfView)).toBeNull());
+    await waitFor(() => expect(screen.UNSAFE_queryAllByType(app.device.views.PdfView).length).toBe(0));
     app.setOnline(false);
 
     await pressButton('Open file');

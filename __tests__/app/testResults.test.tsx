@@ -155,7 +155,7 @@ test('shows progress in the list until the upload completes', async () => {
 
   expect(await screen.findByRole('progressbar', { name: 'Uploading', value: { now: 50 } })).toBeOnTheScreen();
   resumeReading();
-  await waitFor(() => expect(screen.queryByText(/^(Uploading|Queued)$/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/^(Uploading|Queued)$/)).not.toBeOnTheScreen());
   expect(screen.getByRole('button', { name: /^Blood count, .*PDF$/ })).toBeOnTheScreen();
 });
 

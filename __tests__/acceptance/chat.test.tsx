@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { listDocuments, readDocument } from '../support/admin';
-import { createTestMessage } from '../support/chatDocuments';
 import {
   createChatPractice,
+  createProcessedMessages,
   createSyncedConversation,
   findOwnMessage,
   renderConversation,
@@ -91,7 +91,7 @@ describe('new conversation', () => {
 
   test('reopens the one-to-one that a colleague has with the patient', async () => {
     const { createMember, owner, practiceId, conversation } = await createChatPractice();
-    await createTestMessage(conversation, owner, { text: 'See you on Monday' });
+    await createProcessedMessages(conversation, [{ senderId: owner.id, text: 'See you on Monday' }]);
     await renderNewConversation(await createMember('assistant'));
 
     await pressButton('Lucía Fernández');

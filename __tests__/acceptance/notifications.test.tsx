@@ -5,6 +5,12 @@ import { notifyBooking } from '../../functions/src/notifications/notifyBooking';
 import { displayPush } from '../../src/push/displayPush';
 import { auth, listDocuments, readDocument } from '../support/admin';
 import { createTestConversation, createTestMessage } from '../support/chatDocuments';
+import {
+  createChatPractice,
+  createSyncedConversation,
+  openConversation,
+  renderConversation,
+} from '../support/chatScreens';
 import { createServerContext } from '../support/createApi';
 import { createSyncedPractice } from '../support/createSyncedPractice';
 import { createTestEvent } from '../support/notificationDocuments';
@@ -23,6 +29,12 @@ function waitForRegistration(device) {
 async function tapNotification(device, event) {
   await displayPush(device, { kind: event.kind, opaqueId: event.id });
   device.notifier.tapNotification(event.id);
+}
+
+async function sendMessagePush(user, conversation) {
+  const event = await createTestEvent(user, 'conversation', conversation);
+  await createServerContext().pushGateway.send(user.id, event.kind, event.id);
+  return event;
 }
 
 test('check 4: a booking made while the app is closed pushes no name, and a tap opens it after sign-in', async () => {
@@ -73,6 +85,34 @@ describe('delivery', () => {
       expect(JSON.stringify(notification)).not.toContain(privateText);
     }
     expect(await screen.findByText(message.text)).toBeVisible();
+  });
+
+  test('displays no notification for the open conversation, and does for another', async () => {
+    const { owner, patient, conversation } = await createChatPractice();
+    const group = await createSyncedConversation([patient], [owner], { kind: 'group', title: 'Runners' });
+    const { device } = await renderConversation(owner);
+    await waitForRegistration(device);
+    const [{ id: token }] = await listDocuments(`users/${owner.id}/devices`);
+
+    await sendMessagePush(owner, conversation);
+    const groupEvent = await sendMessagePush(owner, group);
+
+    await waitUntil(async () =>
+      expect(await listDocuments(`users/${owner.id}/devices/${token}/pushMessages`)).toEqual([]),
+    );
+    expect(device.notifier.listDisplayed()).toMatchObject([{ id: groupEvent.id }]);
+  });
+
+  test('removes a displayed notification when its conversation is read', async () => {
+    const { owner, patient, conversation } = await createChatPractice();
+    const { device } = await renderApp({ user: owner });
+    await waitForRegistration(device);
+    await createTestMessage(conversation, patient);
+    await waitUntil(() => expect(device.notifier.listDisplayed()).toHaveLength(1));
+
+    await openConversation();
+
+    await waitUntil(() => expect(device.notifier.listDisplayed()).toEqual([]));
   });
 
   test('starts on reconnecting after an offline launch', async () => {

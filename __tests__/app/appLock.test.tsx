@@ -4,8 +4,9 @@ import { BackHandler, Keyboard } from 'react-native';
 import { createFakeClock } from '../../dev/fakes/createFakeClock';
 import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
 import { hasLockTimeoutElapsed } from '../../src/auth/lockTimeout';
-import { createDocument } from '../support/admin';
+import { createLockableDevice, runInBackground, unlockApp } from '../support/appLock';
 import { createSyncedPractice } from '../support/createSyncedPractice';
+import { createTestEvent } from '../support/notificationDocuments';
 import { renderApp } from '../support/renderApp';
 import { fillField, findField, pressButton } from '../support/userActions';
 
@@ -14,29 +15,13 @@ const LOCK_HEADING = ['heading', { name: 'Sorrel is locked' }];
 
 afterEach(() => jest.restoreAllMocks());
 
-/** Signs in on a device with a passcode. Each prompt is cancelled until `unlockApp` is called. */
 async function renderLockableApp() {
   const practice = await createSyncedPractice();
   const clock = createFakeClock();
-  const device = createFakeDevice();
-  device.lock.setAvailable(true);
-  device.lock.setResult('cancelled');
+  const device = createLockableDevice();
   const app = await renderApp({ user: practice.owner, device, clock });
   await screen.findByRole(...AGENDA_HEADING);
-
-  function runInBackground(durationMs) {
-    act(() => device.lifecycle.setState('background'));
-    clock.advanceBy(durationMs);
-    act(() => device.lifecycle.setState('active'));
-  }
-
-  async function unlockApp() {
-    const unlockButton = await screen.findByRole('button', { name: 'Unlock', disabled: false });
-    device.lock.setResult('success');
-    fireEvent.press(unlockButton);
-  }
-
-  return { ...practice, app, device, clock, runInBackground, unlockApp };
+  return { ...practice, app, device, clock };
 }
 
 async function disableLock() {
@@ -47,14 +32,14 @@ async function disableLock() {
 }
 
 test('locks at launch until the user authenticates', async () => {
-  const { app, unlockApp } = await renderLockableApp();
+  const { app, device } = await renderLockableApp();
 
   await app.restart();
 
   await screen.findByRole(...LOCK_HEADING);
   await screen.findByText('Riverside Nutrition', { includeHiddenElements: true });
   expect(screen.queryByText('Riverside Nutrition')).not.toBeOnTheScreen();
-  await unlockApp();
+  await unlockApp(device);
   expect(await screen.findByText('Riverside Nutrition')).toBeOnTheScreen();
 });
 
@@ -69,12 +54,12 @@ test('hides the app at launch until the device reports whether it has a lock', a
 });
 
 test('locks after five minutes in the background and not before', async () => {
-  const { runInBackground } = await renderLockableApp();
+  const { device, clock } = await renderLockableApp();
 
-  runInBackground(5 * MINUTE_MS - 1);
+  runInBackground({ device, clock }, 5 * MINUTE_MS - 1);
   expect(screen.getByRole(...AGENDA_HEADING)).toBeOnTheScreen();
 
-  runInBackground(5 * MINUTE_MS);
+  runInBackground({ device, clock }, 5 * MINUTE_MS);
   expect(screen.getByRole(...LOCK_HEADING)).toBeOnTheScreen();
 });
 
@@ -86,10 +71,10 @@ test.each([
 });
 
 test('does not prompt again after the lifecycle changes of a long prompt', async () => {
-  const { device, clock, runInBackground } = await renderLockableApp();
+  const { device, clock } = await renderLockableApp();
   let resolvePrompt;
   device.lock.authenticate = jest.fn(() => new Promise((resolve) => (resolvePrompt = resolve)));
-  runInBackground(5 * MINUTE_MS);
+  runInBackground({ device, clock }, 5 * MINUTE_MS);
 
   act(() => device.lifecycle.setState('inactive'));
   clock.advanceBy(6 * MINUTE_MS);
@@ -106,38 +91,33 @@ test('keeps the open screen and its typed text under the lock, even after Androi
     backHandlers.add(handler);
     return { remove: () => backHandlers.delete(handler) };
   });
-  const { runInBackground, unlockApp } = await renderLockableApp();
+  const { device, clock } = await renderLockableApp();
   await pressButton('Settings');
   await pressButton(/^Profile/);
   await fillField('Display name', 'Irene C');
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
-  runInBackground(5 * MINUTE_MS);
+  runInBackground({ device, clock }, 5 * MINUTE_MS);
   // Android calls the newest handler first and stops at the first that returns true.
   act(() => void [...backHandlers].reverse().some((handler) => handler()));
-  await unlockApp();
+  await unlockApp(device);
 
   expect(dismissKeyboard).toHaveBeenCalled();
   expect(await findField('Display name')).toHaveDisplayValue('Irene C');
 });
 
-test('opens the target of a notification tap after unlocking', async () => {
-  const { owner, practiceId, device, createAppointment, runInBackground, unlockApp } = await renderLockableApp();
-  const appointment = await createAppointment();
-  const { id, kind } = await createDocument('notificationEvents', {
-    userId: owner.id,
-    practiceId,
-    kind: 'booking',
-    targetType: 'appointment',
-    targetId: appointment.id,
-    createdAt: new Date(),
-    read: false,
-  });
+test('opens the target of a notification tap only after unlocking', async () => {
+  const { app, owner, device, clock, createAppointment } = await renderLockableApp();
+  const { id, kind } = await createTestEvent(owner, 'appointment', await createAppointment());
+  await screen.findByRole('button', { name: 'Notifications, unread: 1' });
   await device.notifier.display({ id, data: { kind, opaqueId: id } });
-  runInBackground(5 * MINUTE_MS);
+  // Offline, a tap on a cached event is handled with no request, so within `act`.
+  app.setOnline(false);
+  runInBackground({ device, clock }, 5 * MINUTE_MS);
 
-  device.notifier.tapNotification(id);
-  await unlockApp();
+  await act(async () => device.notifier.tapNotification(id));
+  expect(screen.queryByRole('heading', { name: 'Appointment', includeHiddenElements: true })).not.toBeOnTheScreen();
+  await unlockApp(device);
 
   expect(await screen.findByRole('heading', { name: 'Appointment' })).toBeOnTheScreen();
 });
@@ -163,9 +143,9 @@ test('does not lock at launch once turned off', async () => {
 });
 
 test('offers sign-out to a user who fails to authenticate', async () => {
-  const { device, runInBackground } = await renderLockableApp();
+  const { device, clock } = await renderLockableApp();
   device.lock.setResult('failed');
-  runInBackground(5 * MINUTE_MS);
+  runInBackground({ device, clock }, 5 * MINUTE_MS);
   await screen.findByText(/^Your phone couldn’t confirm it’s you/);
 
   await pressButton('Sign out');

@@ -1,11 +1,15 @@
+import { MINUTE_MS } from '@sorrel/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Timestamp } from 'firebase-admin/firestore';
 import { createFakeClock } from '../../dev/fakes/createFakeClock';
+import { LOCK_TIMEOUT_MINUTES } from '../../src/auth/lockTimeout';
 import { PAGE_SIZE } from '../../src/hooks/usePagedQuery';
 import { firestore, readDocument } from '../support/admin';
+import { createLockableDevice, runInBackground, unlockApp } from '../support/appLock';
 import { createTestMessage } from '../support/chatDocuments';
 import {
   createChatPractice,
+  createProcessedMessages,
   createSyncedConversation,
   findOwnMessage,
   openConversation,
@@ -20,12 +24,25 @@ async function readUnreadCount(conversation, user) {
   return (await readDocument(`conversations/${conversation.id}`)).unreadCounts?.[user.id];
 }
 
+/** Resolves a round trip after the app has rendered `unreadCount`, so any request that it causes has started. */
+async function setUnreadCount(conversation, user, unreadCount) {
+  await firestore.doc(`conversations/${conversation.id}`).update({ unreadCounts: { [user.id]: unreadCount } });
+  await screen.findByLabelText(`Chats, unread: ${unreadCount}`, { includeHiddenElements: true });
+  await waitUntil(async () => expect(await readUnreadCount(conversation, user)).toBe(unreadCount));
+}
+
+function joinRequestedUrls(fetchSpy) {
+  return fetchSpy.mock.calls.map(([url]) => url).join();
+}
+
 /** A host element receives a new props object each time its row renders. */
 function getRenderedProps(text) {
   return screen.getByText(text).props;
 }
 
 describe('unread counts', () => {
+  afterEach(() => jest.restoreAllMocks());
+
   test('the row and the tab count a patient’s messages until the conversation is opened', async () => {
     const { owner, patient, conversation } = await createChatPractice();
     await createTestMessage(conversation, patient, { text: 'First' });
@@ -42,19 +59,29 @@ describe('unread counts', () => {
   });
 
   test('an open conversation is marked read only when the app returns to the foreground', async () => {
-    const { owner, patient, conversation } = await createChatPractice();
-    const app = await renderConversation(owner);
+    const { owner, conversation } = await createChatPractice();
+    const { device } = await renderConversation(owner);
     const fetchSpy = jest.spyOn(globalThis, 'fetch');
-    act(() => app.device.lifecycle.setState('background'));
+    act(() => device.lifecycle.setState('background'));
 
-    await createTestMessage(conversation, patient, { text: 'First' });
-    await waitUntil(async () => expect(await readUnreadCount(conversation, owner)).toBe(1));
-    await createTestMessage(conversation, patient, { text: 'Second' });
-    await waitUntil(async () => expect(await readUnreadCount(conversation, owner)).toBe(2));
-    await screen.findByText('Second');
-    expect(fetchSpy.mock.calls.map(([url]) => url).join()).not.toContain('markConversationRead');
-    fetchSpy.mockRestore();
-    act(() => app.device.lifecycle.setState('active'));
+    await setUnreadCount(conversation, owner, 1);
+    expect(joinRequestedUrls(fetchSpy)).not.toContain('markConversationRead');
+    act(() => device.lifecycle.setState('active'));
+
+    await waitUntil(async () => expect(await readUnreadCount(conversation, owner)).toBe(0));
+  });
+
+  test('a conversation under the app lock is marked read only after unlocking', async () => {
+    const { owner, conversation } = await createChatPractice();
+    const clock = createFakeClock();
+    const { device } = await renderApp({ user: owner, clock, device: createLockableDevice() });
+    await openConversation();
+    const fetchSpy = jest.spyOn(globalThis, 'fetch');
+    runInBackground({ device, clock }, LOCK_TIMEOUT_MINUTES * MINUTE_MS);
+
+    await setUnreadCount(conversation, owner, 1);
+    expect(joinRequestedUrls(fetchSpy)).not.toContain('markConversationRead');
+    await unlockApp(device);
 
     await waitUntil(async () => expect(await readUnreadCount(conversation, owner)).toBe(0));
   });
@@ -65,7 +92,10 @@ describe('conversation', () => {
     const { owner, patient, createMember } = await createChatPractice();
     const assistant = await createMember('assistant');
     const group = await createSyncedConversation([patient], [owner, assistant], { kind: 'group', title: 'Runners' });
-    for (const sender of [patient, assistant, { id: 'removed-patient' }]) await createTestMessage(group, sender);
+    await createProcessedMessages(
+      group,
+      [patient.id, assistant.id, 'removed-patient'].map((senderId) => ({ senderId })),
+    );
 
     await renderConversation(owner, 'Runners');
 
@@ -76,7 +106,7 @@ describe('conversation', () => {
 
   test('names a colleague in a one-to-one', async () => {
     const { owner, conversation, createMember } = await createChatPractice();
-    await createTestMessage(conversation, await createMember('assistant'));
+    await createProcessedMessages(conversation, [{ senderId: (await createMember('assistant')).id }]);
 
     await renderConversation(owner);
 
@@ -85,9 +115,11 @@ describe('conversation', () => {
 
   test('separates days at midnight in the practice’s time zone', async () => {
     const { owner, conversation, toTimestamp } = await createChatPractice();
-    for (const time of ['2027-02-01T23:30', '2027-02-02T00:30', '2027-02-02T09:00']) {
-      await createTestMessage(conversation, owner, { text: time, createdAt: toTimestamp(time) });
-    }
+    const times = ['2027-02-01T23:30', '2027-02-02T00:30', '2027-02-02T09:00'];
+    await createProcessedMessages(
+      conversation,
+      times.map((time) => ({ senderId: owner.id, text: time, createdAt: toTimestamp(time) })),
+    );
     await renderApp({ user: owner, clock: createFakeClock(toTimestamp('2027-02-02T12:00').toMillis()) });
 
     await openConversation();
@@ -115,7 +147,7 @@ describe('conversation', () => {
 
   test('hides the messages when the user is removed from the conversation', async () => {
     const { owner, conversation, createMember } = await createChatPractice();
-    await createTestMessage(conversation, owner, { text: 'Hello' });
+    await createProcessedMessages(conversation, [{ senderId: owner.id, text: 'Hello' }]);
     await renderConversation(owner);
     await screen.findByText('Hello');
 
@@ -129,7 +161,7 @@ describe('conversation', () => {
 
   test('a keystroke or a new message renders no earlier row', async () => {
     const { owner, patient, conversation } = await createChatPractice();
-    await createTestMessage(conversation, owner, { text: 'Earlier' });
+    await createProcessedMessages(conversation, [{ senderId: owner.id, text: 'Earlier' }]);
     await renderConversation(owner);
     const initialProps = getRenderedProps('Earlier');
 
@@ -155,10 +187,13 @@ describe('conversation', () => {
 
   test('loads the newest page first and older messages on scroll', async () => {
     const { owner, conversation } = await createChatPractice();
-    await Promise.all(
-      Array.from({ length: PAGE_SIZE + 1 }, (_, index) =>
-        createTestMessage(conversation, owner, { text: `Message ${index}`, createdAt: Timestamp.fromMillis(index) }),
-      ),
+    await createProcessedMessages(
+      conversation,
+      Array.from({ length: PAGE_SIZE + 1 }, (_, index) => ({
+        senderId: owner.id,
+        text: `Message ${index}`,
+        createdAt: Timestamp.fromMillis(index),
+      })),
     );
     await renderConversation(owner);
     const getList = () => screen.UNSAFE_getAllByProps({ inverted: true })[0];

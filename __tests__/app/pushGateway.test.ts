@@ -29,8 +29,12 @@ function listDisplayedIds() {
   return device.notifier.listDisplayed().map(({ id }) => id);
 }
 
+function buildPushMessagesPath() {
+  return `users/${user.id}/devices/${TOKEN}/pushMessages`;
+}
+
 function listPendingMessages() {
-  return listDocuments(`users/${user.id}/devices/${TOKEN}/pushMessages`);
+  return listDocuments(buildPushMessagesPath());
 }
 
 describe.each(['fake', 'Firestore'])('the PushGateway contract: %s gateway', (implementation) => {
@@ -59,6 +63,14 @@ describe.each(['fake', 'Firestore'])('the PushGateway contract: %s gateway', (im
         data: { kind: 'booking', opaqueId: 'event-2' },
       },
     ]);
+  });
+
+  test('displays a push when the suppression predicate rejects', async () => {
+    gateway.suppressPushes(() => Promise.reject(new Error('Event read failed')));
+
+    await deliverPush('message', 'event-1');
+
+    expect(listDisplayedIds()).toEqual(['event-1']);
   });
 
   test('passes a tap that precedes any handler to the first handler only', async () => {
@@ -105,7 +117,11 @@ describe('the Firestore gateway', () => {
 
   test('displays and deletes a backlog of several pages from background fetch, with no React tree', async () => {
     await relaunchInBackground();
-    await Promise.all(Array.from({ length: 110 }, (_, index) => firestoreSender.send(user.id, 'message', `e${index}`)));
+    const batch = firestore.batch();
+    for (let index = 0; index < 110; index += 1) {
+      batch.set(firestore.collection(buildPushMessagesPath()).doc(), { kind: 'message', opaqueId: `event-${index}` });
+    }
+    await batch.commit();
 
     await device.backgroundTasks.runTask();
 

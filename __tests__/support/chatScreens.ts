@@ -1,7 +1,7 @@
 import { getPatientName } from '@sorrel/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Timestamp } from 'firebase-admin/firestore';
-import { listDocuments } from './admin';
+import { firestore, listDocuments } from './admin';
 import { createTestConversation } from './chatDocuments';
 import { createSyncedPractice } from './createSyncedPractice';
 import { renderApp } from './renderApp';
@@ -14,6 +14,21 @@ export function createSyncedConversation(patients, staff, fields = {}) {
     lastActivityAt: Timestamp.now(),
     ...fields,
   });
+}
+
+/**
+ * Writes `messages` in one commit, marked as processed, so that their triggers change neither the conversation nor its
+ * unread counts. Each needs a `senderId`.
+ */
+export async function createProcessedMessages(conversation, messages) {
+  const reference = firestore.doc(`conversations/${conversation.id}`);
+  const batch = firestore.batch();
+  for (const fields of messages) {
+    const message = reference.collection('messages').doc();
+    batch.set(message, { kind: 'text', text: 'Hello', createdAt: Timestamp.now(), ...fields });
+    batch.set(reference.collection('processedMessages').doc(message.id), {});
+  }
+  await batch.commit();
 }
 
 /** Creates a practice whose owner has an empty one-to-one with Lucía Fernández. */

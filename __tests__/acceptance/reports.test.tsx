@@ -16,6 +16,8 @@ beforeEach(async () => {
   patientId = (await practice.createPatient()).id;
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 async function renderOpenPlan(user = practice.owner) {
   const fields = { title: 'Spring plan', content: 'Salt ≤ 5 g', startDate: '2026-11-03', state: 'active' };
   await createDocument('plans', { patientId, ...fields });

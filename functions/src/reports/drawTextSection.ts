@@ -7,7 +7,7 @@ const LINE_HEIGHT = 17;
 const PARAGRAPH_GAP = 9;
 const MAX_INDENT_WIDTH = 96;
 const MIN_MARKER_WIDTH = 12;
-const LINE_PREFIX_PATTERN = /^(\s*)((?:[-–*•]|\d{1,2}[.)])\s)?/;
+const LINE_PREFIX_PATTERN = /^(\s*)((?:[-–*•◦●○▪■□❖☐☑☒✓✔✗✘✅❌→➔➢➤]|\d{1,2}[.)])\s)?/;
 
 /** A line that starts with a list marker wraps with a hanging indent. */
 function drawSourceLine(writer: PdfWriter, line: string): void {

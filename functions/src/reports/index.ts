@@ -5,7 +5,7 @@ import { defineCallable } from '../core/defineCallable';
 import { createPlanPdf } from './createPlanPdf';
 import { createProgressPdf } from './createProgressPdf';
 
-/** Each request holds four parsed fonts and all of its pages in memory. */
+/** Each request holds the parsed fonts and all of its pages in memory. */
 const PDF_OPTIONS: CallableOptions = { memory: '512MiB', concurrency: 4 };
 
 export function createReportsFunctions(context: ServerContext) {

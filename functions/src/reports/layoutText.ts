@@ -4,8 +4,15 @@ type MeasureWidth = (text: string) => number;
 
 /** After spaces, and after a hyphen or slash between letters, so that `1/2` and `-5` stay on one line. */
 const BREAK_OPPORTUNITY_PATTERN = /(?<=[ \u200B])(?! )|(?<=\p{L}[-–—/])(?=\p{L})/u;
-/** The private-use characters that Microsoft Word puts on the clipboard for list bullets. */
-const WORD_BULLET_PATTERN = /[\uF0B7\uF0A7]/g;
+/** The private-use characters that Microsoft Word puts on the clipboard for list bullets, and their Unicode forms. */
+const WORD_BULLETS: Record<string, string> = {
+  '\uF0B7': '•',
+  '\uF0A7': '▪',
+  '\uF0A8': '☐',
+  '\uF076': '❖',
+  '\uF0D8': '➢',
+  '\uF0FC': '✓',
+};
 const ELLIPSIS = '…';
 
 /** Composes accents and converts line separators, tabs and pasted bullets to the forms that are laid out. */
@@ -14,7 +21,7 @@ export function normalizeText(text: string): string {
     .normalize('NFC')
     .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
     .replace(/\t/g, '    ')
-    .replace(WORD_BULLET_PATTERN, '•');
+    .replace(/\p{Private_Use}/gu, (character) => WORD_BULLETS[character] ?? character);
 }
 
 /** Breaks `paragraph` into lines of at most `maxWidth`. PDFKit's own wrapping measures with a single font. */

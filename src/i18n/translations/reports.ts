@@ -11,7 +11,7 @@ export const reports = defineTranslations({
   },
   es: {
     planTitle: 'Plan de tratamiento',
-    progressTitle: 'Informe de progreso',
+    progressTitle: 'Informe de evolución',
     preview: 'Vista previa del PDF',
     sendInChat: 'Enviar por chat',
     share: 'Compartir',

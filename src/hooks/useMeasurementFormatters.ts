@@ -13,14 +13,16 @@ export function useMeasurementFormatters() {
   const { formatDecimal, formatDate } = useFormatters();
 
   /** Returns `value` with the unit of `field`. A BMI has no unit and always one decimal. */
-  function formatValue(field: MeasurementRowField, value: number, options?: Intl.NumberFormatOptions): string {
-    if (field === 'bmi') return formatDecimal(value, { minimumFractionDigits: 1, ...options });
-    const numberText = formatDecimal(value, { maximumFractionDigits: MAX_FRACTION_DIGIT_COUNT, ...options });
+  function formatValue(field: MeasurementRowField, value: number): string {
+    if (field === 'bmi') return formatDecimal(value, { minimumFractionDigits: 1 });
+    const numberText = formatDecimal(value, { maximumFractionDigits: MAX_FRACTION_DIGIT_COUNT });
     return numberText + NO_BREAK_SPACE + MEASUREMENT_UNITS[field];
   }
 
   function formatDifference(field: MeasurementRowField, difference: number): string {
-    return difference === 0 ? t('noChange') : formatValue(field, difference, { signDisplay: 'always' });
+    if (difference === 0) return t('noChange');
+    // Hermes on iOS ignores the `signDisplay` option of `Intl.NumberFormat`.
+    return (difference > 0 ? '+' : '−') + formatValue(field, Math.abs(difference));
   }
 
   /** Returns undefined unless the BMI of the row uses the height of another entry. */

@@ -16,9 +16,6 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { buildFormSchema, replaceDate, type MeasurementFormValues } from './formValues';
 import { MeasurementFormActions } from './MeasurementFormActions';
 
-/** Keeps every stored digit, so that saving an untouched field changes nothing. */
-const EXACT_FORMAT = { maximumFractionDigits: 20, useGrouping: false };
-
 interface MeasurementFormProps {
   patientId: string;
   /** Undefined for a new entry. */
@@ -33,11 +30,17 @@ export function MeasurementForm({ patientId, measurement }: MeasurementFormProps
   const { timezone } = usePractice().practice;
   const [initialEntry] = useState(() => measurement ?? { id: createUuid(), takenAt: clock.getNow() });
 
+  /** `String` round-trips every number, so that saving an untouched field changes nothing. */
+  function formatInput(value: number | null | undefined): string {
+    const decimalSeparator = formatDecimal(0.5).includes(',') ? ',' : '.';
+    return String(value ?? '').replace('.', decimalSeparator);
+  }
+
   const form = useForm<MeasurementFormValues>({
     resolver: yupResolver(buildFormSchema(useToday())),
     defaultValues: {
       date: getCalendarDate(initialEntry.takenAt, timezone),
-      ...mapMeasurementFields((field) => (measurement?.[field] ? formatDecimal(measurement[field], EXACT_FORMAT) : '')),
+      ...mapMeasurementFields((field) => formatInput(measurement?.[field])),
     },
   });
   const date = useWatch({ control: form.control, name: 'date' });

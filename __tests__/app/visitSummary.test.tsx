@@ -63,6 +63,7 @@ test('shows the whole summary 1 tap from the agenda', async () => {
   ]) {
     expect(await screen.findByText(text)).toBeVisible();
   }
+  expect(screen.getByText('Levothyroxine').props.numberOfLines).toBeUndefined();
   expect(await screen.findByLabelText('Weight, 72.4 kg, −6.7 kg')).toBeVisible();
   expect(screen.getByLabelText('BMI, 26.6, −2.5')).toBeVisible();
   expect(screen.getByLabelText('Waist, 94 cm, 3 Aug')).toBeVisible();

@@ -41,6 +41,8 @@ export function HistoryAndPlanCard({
             caption={t(`history:sections.${section}`)}
             text={history.data?.sections[section]}
             placeholder={t('history:notRecorded')}
+            // A truncated list of medications or conditions can be misread as complete.
+            isTruncatable={false}
             onPress={() => navigation.navigate('PatientFile', { patientId, segment: 'history' })}
           />
         ))

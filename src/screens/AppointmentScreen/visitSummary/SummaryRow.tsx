@@ -12,6 +12,8 @@ interface SummaryRowProps {
   text?: string;
   /** Replaces a missing or blank `text`. */
   placeholder?: string;
+  /** False shows all of `text`, however long. */
+  isTruncatable?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
   onPress?(): unknown;
@@ -22,6 +24,7 @@ export function SummaryRow({
   caption,
   text = '',
   placeholder,
+  isTruncatable = true,
   icon,
   trailingIcon = 'chevron-right',
   onPress,
@@ -41,7 +44,10 @@ export function SummaryRow({
         {icon && <Icon name={icon} size={20} color={content ? 'primary' : 'textSecondary'} />}
         <View style={styles.rowText}>
           {caption !== undefined && <AppText variant="caption">{caption}</AppText>}
-          <AppText numberOfLines={MAX_LINE_COUNT} color={content ? 'text' : 'textSecondary'}>
+          <AppText
+            numberOfLines={isTruncatable ? MAX_LINE_COUNT : undefined}
+            color={content ? 'text' : 'textSecondary'}
+          >
             {content || placeholder}
           </AppText>
         </View>

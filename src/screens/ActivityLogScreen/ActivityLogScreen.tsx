@@ -1,5 +1,5 @@
 import { canListPatients, getCalendarDate, type AuditEvent, type Patient } from '@sorrel/domain';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePractice } from '../../auth/PracticeContext';
 import { EmptyState } from '../../components/EmptyState';
@@ -10,11 +10,10 @@ import { useAuditEvents } from '../../hooks/activity';
 import { useMemberNames } from '../../hooks/practices';
 import { useToday } from '../../hooks/time';
 import { useFormatters } from '../../i18n/useFormatters';
-import type { ScreenProps } from '../../navigation/routes';
 import { ActivityRow } from './ActivityRow';
 import { PatientFilter } from './PatientFilter';
 
-export function ActivityLogScreen({ navigation }: ScreenProps<'ActivityLog'>) {
+export function ActivityLogScreen() {
   const { t } = useTranslation('activity');
   const { formatDate } = useFormatters();
   const { practice, membership } = usePractice();
@@ -22,10 +21,6 @@ export function ActivityLogScreen({ navigation }: ScreenProps<'ActivityLog'>) {
   const getMemberName = useMemberNames();
   const [patient, setPatient] = useState<Patient | null>(null);
   const events = useAuditEvents(patient?.id);
-  const openPatient = useCallback(
-    (patientId: string) => navigation.navigate('PatientFile', { patientId }),
-    [navigation],
-  );
 
   function getDateHeading(event: AuditEvent, previousEvent: AuditEvent | undefined): string | undefined {
     const date = getCalendarDate(event.createdAt, practice.timezone);
@@ -46,7 +41,6 @@ export function ActivityLogScreen({ navigation }: ScreenProps<'ActivityLog'>) {
             event={item}
             actorName={getMemberName(item.actorId)}
             dateHeading={getDateHeading(item, events.data?.[index - 1])}
-            onOpenPatient={openPatient}
           />
         )}
         emptyState={

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { AuditEvent } from '@sorrel/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,7 @@ import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { useAuditPatientName } from '../../hooks/activity';
 import { useFormatters } from '../../i18n/useFormatters';
-import { ACTION_ICONS } from './actionIcons';
+import { ACTION_DISPLAYS } from './actionDisplays';
 import { styles } from './styles';
 
 const LOADING_NAME = '…';
@@ -17,19 +18,16 @@ interface ActivityRowProps {
   actorName: string;
   /** Set on the first row of each day. */
   dateHeading: string | undefined;
-  onOpenPatient(patientId: string): void;
 }
 
-export const ActivityRow = memo(function ActivityRow({
-  event,
-  actorName,
-  dateHeading,
-  onOpenPatient,
-}: ActivityRowProps) {
+export const ActivityRow = memo(function ActivityRow({ event, actorName, dateHeading }: ActivityRowProps) {
   const { t } = useTranslation('activity');
+  const navigation = useNavigation();
   const { formatTime } = useFormatters();
   const patientName = useAuditPatientName(event.patientId);
   const patientLabel = patientName === null ? t('unknownPatient') : (patientName ?? LOADING_NAME);
+  const { icon, segment } = ACTION_DISPLAYS[event.action];
+  const openPatientFile = () => navigation.navigate('PatientFile', { patientId: event.patientId, segment });
 
   return (
     <View>
@@ -38,8 +36,8 @@ export const ActivityRow = memo(function ActivityRow({
           {dateHeading}
         </AppText>
       )}
-      <Card onPress={patientName ? () => onOpenPatient(event.patientId) : undefined} style={styles.card}>
-        <Avatar icon={ACTION_ICONS[event.action]} />
+      <Card onPress={patientName ? openPatientFile : undefined} style={styles.card}>
+        <Avatar icon={icon} />
         <View style={styles.cardText}>
           <AppText>{t(`actions.${event.action}`, { actor: actorName, patient: patientLabel })}</AppText>
           <AppText variant="secondary">{formatTime(event.createdAt)}</AppText>

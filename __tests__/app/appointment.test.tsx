@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@sorrel/domain';
-import { screen } from '@testing-library/react-native';
-import { listDocuments, readDocument } from '../support/admin';
+import { screen, waitFor } from '@testing-library/react-native';
+import { firestore, listDocuments, readDocument } from '../support/admin';
 import { createSchedulePractice, findButton, queryButton, renderAgenda, TODAY } from '../support/schedule';
 import { fillField, pickDateTime, pressButton, selectOption } from '../support/userActions';
 
@@ -14,7 +14,7 @@ async function openAppointment(fields = {}, { user = practice.owner, now } = {})
   const { id } = await practice.createAppointmentFor('Amara Okafor', fields);
   const app = await renderAgenda(user, now);
   await pressButton(/Amara Okafor/);
-  return { app, readAppointment: () => readDocument(`appointments/${id}`) };
+  return { id, app, readAppointment: () => readDocument(`appointments/${id}`) };
 }
 
 describe('detail', () => {
@@ -99,6 +99,17 @@ describe('reschedule', () => {
     expect((await readAppointment()).start.toDate()).toEqual(new Date('2027-03-29T08:00Z'));
   });
 
+  test("an unedited form follows a colleague's change of the time", async () => {
+    const { id } = await openAppointment();
+    await pressButton('Reschedule');
+    await findButton('Time, 10:00');
+
+    await firestore.doc(`appointments/${id}`).update({ start: practice.toTimestamp(`${TODAY}T12:00`) });
+
+    expect(await findButton('Time, 12:00')).toBeOnTheScreen();
+    expect(queryButton('Save new time')).toBeDisabled();
+  });
+
   test('reports a time that a clock change skips', async () => {
     await openAppointment();
 
@@ -169,7 +180,7 @@ describe('booking', () => {
     expect(await findButton(/^07:00, Lucía Fernández/)).toBeOnTheScreen();
   });
 
-  test('an overlap names the conflicting time and keeps the form', async () => {
+  test('an overlap keeps the form and names the conflicting time until the next edit', async () => {
     await practice.createAppointmentFor('Tom Whitaker', { start: `${TODAY}T09:30` });
     await startBooking();
 
@@ -177,6 +188,10 @@ describe('booking', () => {
 
     expect(await screen.findByText(/overlaps a confirmed appointment \(09:30–10:00\)/)).toBeOnTheScreen();
     expect(queryButton('Patient, Lucía Fernández')).toBeOnTheScreen();
+
+    await selectOption('30 min');
+
+    await waitFor(() => expect(screen.queryByText(/overlaps a confirmed appointment/)).not.toBeOnTheScreen());
   });
 
   test('a retry after a lost response books once', async () => {

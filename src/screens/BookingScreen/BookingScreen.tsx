@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +12,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenContent } from '../../components/ScreenContent';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useSnackbar } from '../../components/SnackbarProvider';
-import { StartTimeFields, type WallClockStart } from '../../components/StartTimeFields';
+import { StartTimeFields } from '../../components/StartTimeFields';
 import { SuggestionChips } from '../../components/SuggestionChips';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
 import { useStartValidator } from '../../components/useStartValidator';
@@ -39,7 +39,7 @@ export function BookingScreen({ navigation, route: { params } }: ScreenProps<'Bo
   const canViewSchedule = usePermission('schedule.view');
   const validateStart = useStartValidator();
   const [appointmentId] = useState(() => createUuid());
-  const { control, setValue, setFocus, handleSubmit, formState } = useForm<BookingValues>({
+  const { control, setValue, setFocus, handleSubmit, subscribe, formState } = useForm<BookingValues>({
     resolver,
     defaultValues: {
       patientId: params.patientId ?? '',
@@ -59,10 +59,11 @@ export function BookingScreen({ navigation, route: { params } }: ScreenProps<'Bo
     },
   });
 
-  function changeStart(start: WallClockStart) {
-    if (createAppointment.isError) createAppointment.reset();
-    setValue('start', start, { shouldDirty: true });
-  }
+  // An error such as an overlap describes the submitted values, so any edit clears it.
+  const { error, reset: clearError } = createAppointment;
+  useEffect(() => {
+    if (error) return subscribe({ formState: { values: true }, callback: clearError });
+  }, [error, clearError, subscribe]);
 
   const submitBooking = handleSubmit(async ({ durationText, start: chosenStart, ...fields }) => {
     const start = await validateStart(chosenStart);
@@ -76,7 +77,7 @@ export function BookingScreen({ navigation, route: { params } }: ScreenProps<'Bo
       <ScreenContent
         footer={
           <>
-            <ErrorNotice error={createAppointment.error} />
+            <ErrorNotice error={error} />
             <Button label={t('submit')} isBusy={createAppointment.isPending} onPress={submitBooking} />
           </>
         }
@@ -85,7 +86,7 @@ export function BookingScreen({ navigation, route: { params } }: ScreenProps<'Bo
         <Controller
           control={control}
           name="start"
-          render={({ field }) => <StartTimeFields value={field.value} onChange={changeStart} />}
+          render={({ field }) => <StartTimeFields value={field.value} onChange={field.onChange} />}
         />
         {canViewSchedule && <BookingBusyTimes control={control} appointmentId={appointmentId} />}
         <View style={styles.fieldWithSuggestions}>

@@ -28,14 +28,16 @@ export function RescheduleForm({ appointment }: { appointment: Appointment }) {
   const validateStart = useStartValidator();
   const rescheduleAppointment = useRescheduleAppointment(appointment);
   const currentStart = toWallClockStart(appointment.start, usePractice().practice.timezone);
-  const [chosenStart, setChosenStart] = useState(currentStart);
+  // Until the user edits it, the form follows a colleague's change of `appointment.start`.
+  const [editedStart, setEditedStart] = useState<WallClockStart>();
+  const chosenStart = editedStart ?? currentStart;
   const [error, setError] = useState<unknown>();
   const isChanged = chosenStart.date !== currentStart.date || chosenStart.time !== currentStart.time;
   const allowLeaving = useLeaveGuard(isChanged);
 
   function changeStart(start: WallClockStart) {
     setError(undefined);
-    setChosenStart(start);
+    setEditedStart(start);
   }
 
   async function saveStart() {

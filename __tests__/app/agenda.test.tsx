@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@sorrel/domain';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { PAGE_SIZE } from '../../src/hooks/usePagedQuery';
 import { firestore } from '../support/admin';
 import { createSchedulePractice, findButton, queryButton, renderAgenda, TODAY } from '../support/schedule';
@@ -87,6 +88,11 @@ describe('dates', () => {
 });
 
 describe('filters', () => {
+  /** Includes the rows that the virtualized list has not rendered. */
+  function listPendingRows() {
+    return screen.UNSAFE_getByType(FlatList).props.data.filter(({ state }) => state === 'pending');
+  }
+
   test('the pending filter lists every pending appointment from the start of today', async () => {
     await practice.createAppointmentFor('Wei Zhang', { state: 'pending', start: '2026-03-10T23:30' });
     await practice.createAppointmentFor('Amara Okafor', { state: 'pending', start: `${TODAY}T00:00` });
@@ -99,16 +105,22 @@ describe('filters', () => {
     await expectCards('Amara Okafor', 'Tom Whitaker');
   });
 
-  test('the pending count includes the appointments beyond the first page', async () => {
-    const { patientId } = await practice.createAppointmentFor('Amara Okafor', { state: 'pending' });
-    const laterBooking = { patientId, state: 'pending', start: '2026-06-01T09:00' };
-    await Promise.all(Array.from({ length: PAGE_SIZE + 1 }, () => practice.createAppointment(laterBooking)));
+  test('pending appointments beyond the first page are counted, and listed on scrolling', async () => {
+    const { id, ...booking } = await practice.createAppointmentFor('Amara Okafor', { state: 'pending' });
+    const laterBooking = { ...booking, start: practice.toTimestamp('2026-06-01T09:00') };
+    const batch = firestore.batch();
+    for (let index = 0; index <= PAGE_SIZE; index++)
+      batch.set(firestore.doc(`appointments/${id}-${index}`), laterBooking);
+    await batch.commit();
     await renderAgenda(practice.owner);
     await findButton(`Pending confirmation, ${PAGE_SIZE + 2}`);
-
     await pressButton('Confirm the 10:00 appointment');
+    await pressButton(`Pending confirmation, ${PAGE_SIZE + 1}`);
+    await waitFor(() => expect(listPendingRows()).toHaveLength(PAGE_SIZE));
 
-    expect(await findButton(`Pending confirmation, ${PAGE_SIZE + 1}`)).toBeOnTheScreen();
+    fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
+
+    await waitFor(() => expect(listPendingRows()).toHaveLength(PAGE_SIZE + 1));
   });
 
   test("the provider filter lists one provider's appointments", async () => {

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import net from 'node:net';
-import { createChannelTracker } from '../../dev/backend/createChannelTracker';
+import { createChannelTracker, TERMINATION_PATTERN } from '../../dev/backend/createChannelTracker';
 import { LOOPBACK_HOST } from '../../dev/emulatorSettings';
 
 const SERVICES = ['auth', 'firestore', 'functions'];
@@ -28,7 +28,10 @@ export async function startNetworkProxy(targetPorts) {
       runAfterDelay(() => destination.end());
     });
     source.on('data', (bytes) => {
-      if (link.mode === 'losingResponses' && isResponse) destination.destroy();
+      const channelText = link === links.firestore ? bytes.toString() : '';
+      channelTracker.recordTraffic(channelText);
+      if (TERMINATION_PATTERN.test(channelText)) source.destroy();
+      else if (link.mode === 'losingResponses' && isResponse) destination.destroy();
       else if (link.mode !== 'stalled') runAfterDelay(() => destination.write(bytes));
     });
   }
@@ -38,7 +41,6 @@ export async function startNetworkProxy(targetPorts) {
     link.server = net.createServer((client) => {
       if (link.mode === 'cut') return client.destroy();
       const upstream = net.connect(targetPorts[service], LOOPBACK_HOST);
-      if (service === 'firestore') upstream.on('data', (bytes) => channelTracker.recordTraffic(bytes.toString()));
       forwardBytes(link, client, upstream, false);
       forwardBytes(link, upstream, client, true);
     });

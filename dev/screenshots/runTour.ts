@@ -2,7 +2,7 @@ import path from 'node:path';
 import type { Browser, Page } from 'playwright-core';
 import { createI18n } from '../../src/i18n/createI18n';
 import type { AdminConnection } from '../backend/connectAdmin';
-import { createChannelTracker } from '../backend/createChannelTracker';
+import { createChannelTracker, TERMINATION_PATTERN } from '../backend/createChannelTracker';
 import type { EmulatorPorts } from '../emulatorSettings';
 import { MAIN_PRACTICE } from '../seed/seedPractices';
 import type { Tour, TourContext } from './Tour';
@@ -43,6 +43,7 @@ export async function runTour(name: string, tour: Tour, settings: TourSettings):
   const errorMessages: string[] = [];
   const channelTracker = createChannelTracker(settings.ports.firestore);
   page.on('request', (request) => channelTracker.recordTraffic(request.url()));
+  await page.route(TERMINATION_PATTERN, (route) => route.abort());
   page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
   page.on('console', (message) => {
     // Chromium itself logs each refused or offline request, which a tour may cause on purpose.

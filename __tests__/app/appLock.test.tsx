@@ -2,7 +2,6 @@ import { MINUTE_MS } from '@sorrel/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Keyboard } from 'react-native';
 import { createFakeClock } from '../../dev/fakes/createFakeClock';
-import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
 import { hasLockTimeoutElapsed } from '../../src/auth/lockTimeout';
 import { createLockableDevice, runInBackground, unlockApp } from '../support/appLock';
 import { createSyncedPractice } from '../support/createSyncedPractice';

@@ -3,23 +3,28 @@ import { LOOPBACK_HOST, PROJECT_ID } from '../emulatorSettings';
 /** Matches a session id in a request's URL or in the response that opens the session. */
 const SESSION_ID_PATTERN = /(?:&SID=|\["c",")([^&\s"]+)/;
 const TARGET_ID_PATTERN = /targetId%22%3A(\d+)/g;
+const MAX_MESSAGE_COUNT = 200;
 const DATABASE_NAME = `projects/${PROJECT_ID}/databases/(default)`;
 
 /** Matches the SDK's request to end a session. Block it, because an ended session's listeners cannot be removed. */
 export const TERMINATION_PATTERN = /TYPE=terminate/;
 
 /**
- * Returns a request body that removes each target up to `maxTargetId`. The emulator skips as many leading messages as
- * the session has already received, so the ids are listed three times.
+ * Returns request bodies that remove each of `targetIds`. The emulator skips as many leading messages as the session
+ * has already received, which is at most two per target, so the ids are listed three times.
  */
-function buildRemovalBody(maxTargetId: number): URLSearchParams {
-  const messageCount = 3 * maxTargetId;
-  const body = new URLSearchParams({ count: String(messageCount), ofs: '0' });
-  for (let index = 0; index < messageCount; index += 1) {
-    const message = { database: DATABASE_NAME, removeTarget: (index % maxTargetId) + 1 };
-    body.append(`req${index}___data__`, JSON.stringify(message));
+function buildRemovalBodies(targetIds: Set<number>): URLSearchParams[] {
+  const repeatedIds = [...targetIds, ...targetIds, ...targetIds];
+  const bodies: URLSearchParams[] = [];
+  for (let offset = 0; offset < repeatedIds.length; offset += MAX_MESSAGE_COUNT) {
+    const batchIds = repeatedIds.slice(offset, offset + MAX_MESSAGE_COUNT);
+    const body = new URLSearchParams({ count: String(batchIds.length), ofs: String(offset) });
+    for (const [index, removeTarget] of batchIds.entries()) {
+      body.append(`req${index}___data__`, JSON.stringify({ database: DATABASE_NAME, removeTarget }));
+    }
+    bodies.push(body);
   }
-  return body;
+  return bodies;
 }
 
 /**
@@ -29,18 +34,19 @@ function buildRemovalBody(maxTargetId: number): URLSearchParams {
 export function createChannelTracker(firestorePort: number) {
   const channelUrl = `http://${LOOPBACK_HOST}:${firestorePort}/google.firestore.v1.Firestore/Listen/channel`;
   const sessionIds = new Set<string>();
-  let maxTargetId = 0;
+  const targetIds = new Set<number>();
 
   return {
     recordTraffic(text: string): void {
       const sessionId = SESSION_ID_PATTERN.exec(text)?.[1];
       if (sessionId) sessionIds.add(decodeURIComponent(sessionId));
-      for (const match of text.matchAll(TARGET_ID_PATTERN)) maxTargetId = Math.max(maxTargetId, Number(match[1]));
+      for (const match of text.matchAll(TARGET_ID_PATTERN)) targetIds.add(Number(match[1]));
     },
     async terminateChannels(): Promise<void> {
       for (const sessionId of sessionIds) {
         const sessionUrl = `${channelUrl}?VER=8&SID=${encodeURIComponent(sessionId)}&RID=999999&AID=0`;
-        await (await fetch(sessionUrl, { method: 'POST', body: buildRemovalBody(maxTargetId) })).text();
+        for (const body of buildRemovalBodies(targetIds))
+          await (await fetch(sessionUrl, { method: 'POST', body })).text();
         await (await fetch(`${sessionUrl}&TYPE=terminate`)).text();
       }
     },

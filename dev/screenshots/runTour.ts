@@ -42,7 +42,7 @@ export async function runTour(name: string, tour: Tour, settings: TourSettings):
   const context = createTourContext(page, settings);
   const errorMessages: string[] = [];
   const channelTracker = createChannelTracker(settings.ports.firestore);
-  page.on('request', (request) => channelTracker.recordTraffic(request.url()));
+  page.on('request', (request) => channelTracker.recordTraffic(`${request.url()} ${request.postData()}`));
   await page.route(TERMINATION_PATTERN, (route) => route.abort());
   page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
   page.on('console', (message) => {

@@ -22,7 +22,7 @@ beforeEach(async () => {
 afterEach(async () => {
   await app.kill();
   jest.clearAllTimers();
-  expect(app.errors).toEqual([]);
+  if (app.errors.length > 0) throw app.errors[0];
 });
 
 function sendMessage() {

@@ -27,11 +27,11 @@ import {
 import { buildPatientListQuery } from '../api/patients';
 import type { Page, RemoteQuery } from '../api/remoteQuery';
 import { usePractice } from '../auth/PracticeContext';
-import { useIsOnline } from '../offline/connectivity';
 import { useClockValue, useToday } from './time';
 import { useCache } from './useCache';
 import { PAGE_SIZE } from './usePagedQuery';
 import { useRemoteQuery } from './useRemoteQuery';
+import { useSyncStatus } from './useSyncStatus';
 
 /** A file fetched within this time is not fetched again. */
 const MAX_AGE_MS = 60 * MINUTE_MS;
@@ -79,7 +79,8 @@ export function usePatientFilePrefetch(isAgendaPainted: boolean): void {
     practice: { timezone },
   } = usePractice();
   const cache = useCache();
-  const isEnabled = useIsOnline() && isAgendaPainted;
+  const { isOnline, isServerReachable } = useSyncStatus();
+  const isEnabled = isOnline && isAgendaPainted;
   const passId = useClockValue((now) => String(Math.floor(now / PASS_INTERVAL_MS)));
   const today = useToday();
   const tomorrow = addCalendarDays(today, 1);
@@ -92,7 +93,8 @@ export function usePatientFilePrefetch(isAgendaPainted: boolean): void {
   const range = useMemo(() => getDateRange(today, tomorrow, timezone), [today, tomorrow, timezone]);
 
   useEffect(() => {
-    if (!isEnabled) return;
+    // A network failure ends the pass, and the server's next response starts another.
+    if (!isEnabled || !isServerReachable) return;
     let isCancelled = false;
     const appointments = [...new Set([...(todayWeek ?? []), ...(tomorrowWeek ?? [])])].filter(
       ({ providerUserId, state, start }) =>
@@ -119,5 +121,5 @@ export function usePatientFilePrefetch(isAgendaPainted: boolean): void {
     return () => {
       isCancelled = true;
     };
-  }, [cache, isEnabled, membership, passId, range, todayWeek, tomorrowWeek]);
+  }, [cache, isEnabled, isServerReachable, membership, passId, range, todayWeek, tomorrowWeek]);
 }

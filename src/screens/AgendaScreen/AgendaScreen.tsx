@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getWeekStart } from '@sorrel/domain';
 import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type FlatList } from 'react-native';
+import { View, type FlatList } from 'react-native';
 import { usePermission } from '../../auth/PracticeContext';
 import { ActionButton } from '../../components/ActionButton';
 import { AppointmentCard } from '../../components/AppointmentCard';
@@ -19,20 +19,16 @@ import type { AgendaRow } from './agendaRows';
 import { AgendaToolbar } from './AgendaToolbar';
 import { DateStrip } from './DateStrip';
 import { DayHeading } from './DayHeading';
+import { EmptyPeriod } from './EmptyPeriod';
 import { useStyles } from './styles';
 import { useAgendaData } from './useAgendaData';
 import { useAgendaSelection } from './useAgendaSelection';
-
-/** In a shorter window the empty state's button would lie under the action button, which does the same. */
-const MIN_EMPTY_ACTION_WINDOW_HEIGHT = 760;
 
 export function AgendaScreen() {
   const { t } = useTranslation(['agenda', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
-  const { height, fontScale } = useWindowDimensions();
-  const isWindowTall = height / fontScale >= MIN_EMPTY_ACTION_WINDOW_HEIGHT;
   const getMemberName = useMemberNames();
   const canBook = usePermission('schedule.edit');
   const today = useToday();
@@ -46,7 +42,7 @@ export function AgendaScreen() {
   }, [date, period, isPendingFilterOn]);
 
   const isTodayListed = period === 'day' ? date === today : getWeekStart(date) === getWeekStart(today);
-  const bookAction = { label: t('book'), onPress: () => navigation.navigate('Booking', { date, providerUserId }) };
+  const openBooking = () => navigation.navigate('Booking', { date, providerUserId });
   const emptyState = isPendingFilterOn ? (
     <EmptyState
       icon="calendar-check-outline"
@@ -54,11 +50,7 @@ export function AgendaScreen() {
       action={{ label: t('showAll'), onPress: selection.togglePendingFilter }}
     />
   ) : (
-    <EmptyState
-      icon="calendar-blank-outline"
-      title={t(`empty.${period}`)}
-      action={canBook && isWindowTall ? bookAction : undefined}
-    />
+    <EmptyPeriod period={period} onBook={canBook ? openBooking : undefined} />
   );
 
   function renderRow({ item: row }: { item: AgendaRow }) {
@@ -106,7 +98,7 @@ export function AgendaScreen() {
           />
         </View>
       )}
-      {canBook && <ActionButton label={t('newAppointment')} onPress={bookAction.onPress} />}
+      {canBook && <ActionButton label={t('newAppointment')} onPress={openBooking} />}
     </Screen>
   );
 }

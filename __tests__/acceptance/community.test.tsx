@@ -165,9 +165,11 @@ describe('replies', () => {
   });
 
   test('a long thread loads the new reply first and earlier replies on request', async () => {
-    const { thread } = await renderColleagueThread();
+    const [user, thread] = await Promise.all([createCommunityMember(), createThread()]);
     const bodies = Array.from({ length: PAGE_SIZE }, (_, index) => `Answer ${index}`);
     await Promise.all(bodies.map((body, index) => createReply(thread, body, { createdAt: index })));
+    await renderApp({ user });
+    await openThread(thread);
     // Without layout events the list renders only its first rows, so the test reads its data.
     const listLoadedBodies = () =>
       screen
@@ -176,6 +178,7 @@ describe('replies', () => {
         .props.data.map(({ body }) => body);
 
     await sendReply('Latest');
+    await waitUntil(async () => expect(await listReplies(thread)).toHaveLength(PAGE_SIZE + 1));
     await waitFor(() => expect(listLoadedBodies()).toEqual([...bodies.slice(1), 'Latest']));
     await pressButton('Show earlier replies');
 

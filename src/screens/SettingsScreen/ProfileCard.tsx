@@ -24,7 +24,9 @@ export function ProfileCard() {
       <Avatar name={displayName} size={52} />
       <View style={styles.profileText}>
         <AppText variant="heading">{displayName || t('profile.title')}</AppText>
-        <AppText variant="secondary">{email}</AppText>
+        <AppText variant="secondary" numberOfLines={1} ellipsizeMode="middle">
+          {email}
+        </AppText>
       </View>
       <Icon name="chevron-right" color="textSecondary" />
     </Card>

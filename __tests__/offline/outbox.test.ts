@@ -125,3 +125,14 @@ test('an item that replaces an unreadable one is not listed as unreadable', asyn
 
   expect(outbox.store.unreadableIds.get()).toEqual([]);
 });
+
+test('keeps an item that was temporarily unreadable when a new item takes its id', async () => {
+  const earlierRequest = buildMessageRequest('first', { conversationId: 'earlier' });
+  await outbox.store.putItem(earlierRequest);
+  jest.spyOn(device.storage, 'getItem').mockRejectedValueOnce(new Error('I/O error'));
+  await restartOutbox();
+
+  await outbox.store.putItem(buildMessageRequest('first'));
+
+  expect(outbox.store.items.get().map(({ payload }) => payload)).toContainEqual(earlierRequest.payload);
+});

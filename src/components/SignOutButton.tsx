@@ -1,19 +1,19 @@
 import { useErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../auth/SessionProvider';
-import { useOutboxSelector } from '../hooks/outbox';
 import { Button } from './Button';
 import { useConfirmation } from './ConfirmationProvider';
 
 /** Signs out after a confirmation that states how many unsent items will be deleted. */
 export function SignOutButton({ variant = 'link' }: { variant?: 'link' | 'danger' }) {
   const { t } = useTranslation('settings');
-  const { signOut } = useSession();
+  const { outbox, signOut } = useSession();
   const { showBoundary } = useErrorBoundary();
   const requestConfirmation = useConfirmation();
-  const unsentCount = useOutboxSelector((items) => items.length);
 
   async function confirmSignOut() {
+    const { items, unreadableIds } = outbox.store;
+    const unsentCount = items.get().length + unreadableIds.get().length;
     const isConfirmed = await requestConfirmation({
       title: t('signOut.title'),
       message: unsentCount > 0 ? t('signOut.unsentMessage', { count: unsentCount }) : t('signOut.message'),

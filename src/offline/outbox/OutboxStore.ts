@@ -1,4 +1,5 @@
 import type { Clock } from '@sorrel/domain';
+import { v4 as createUuid } from 'uuid';
 import { USER_STORAGE_NAMES } from '../../constants/storageNames';
 import type { EncryptedStorage } from '../EncryptedStorage';
 import { Observable } from '../Observable';
@@ -25,8 +26,8 @@ export class OutboxStore {
     const items: OutboxItem[] = [];
     const unreadableIds: string[] = [];
     for (const name of await this.storage.listNames(NAME_PREFIX)) {
-      const item = await this.storage.read<OutboxItem>(name).catch(() => null);
-      if (item?.version === 1) items.push(item);
+      const item = await this.readItem(name);
+      if (item) items.push(item);
       else unreadableIds.push(name.slice(NAME_PREFIX.length));
     }
     this.items.set(items.sort((first, second) => first.sequenceNumber - second.sequenceNumber));
@@ -40,6 +41,7 @@ export class OutboxStore {
   /** Appends `request`, or replaces the item with the same id and keeps its position. */
   putItem(request: OutboxRequest): Promise<void> {
     return this.changes.run(async () => {
+      if (this.unreadableIds.get().includes(request.id)) await this.recoverUnreadableItem(request.id);
       const items = this.items.get();
       const replacedItem = this.findItem(request.id);
       const item: OutboxItem = {
@@ -77,6 +79,22 @@ export class OutboxStore {
 
   removeItem(id: string): Promise<void> {
     return this.changes.run(() => this.deleteItem(id));
+  }
+
+  /** If the failure to read `id` was temporary, keeps that item under a new id, where the user can copy its text. */
+  private async recoverUnreadableItem(id: string): Promise<void> {
+    const item = await this.readItem(NAME_PREFIX + id);
+    if (!item) return;
+    const newId = createUuid();
+    const refusal = { reason: 'revision_conflict', details: {} } as const;
+    const recoveredItem = { ...item, id: newId, queueId: newId, sequenceNumber: 0, refusal };
+    await this.storage.write(NAME_PREFIX + newId, recoveredItem);
+    this.items.set([recoveredItem, ...this.items.get()]);
+  }
+
+  private async readItem(name: string): Promise<OutboxItem | null> {
+    const item = await this.storage.read<OutboxItem>(name).catch(() => null);
+    return item?.version === 1 ? item : null;
   }
 
   private async deleteItem(id: string): Promise<void> {

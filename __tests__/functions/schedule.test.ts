@@ -106,6 +106,12 @@ describe('state', () => {
 });
 
 describe('overlap', () => {
+  test('rejects a time that the provider has confirmed in another practice', async () => {
+    await storeAppointment({ practiceId: 'another-practice' });
+
+    await expect(owner.api.createAppointment(buildBooking())).rejects.toMatchObject({ reason: 'appointment_overlap' });
+  });
+
   test.each([
     ['confirmAppointment', async () => ({ appointmentId: await storeAppointment({ state: 'pending' }) })],
     [

@@ -11,19 +11,18 @@ import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 
 /**
- * Throws `appointment_overlap` if the provider has another confirmed appointment in the practice during `slot`.
+ * Throws `appointment_overlap` if the provider has another confirmed appointment, in any practice, during `slot`.
  * Firestore transactions are serializable, queries included, so a concurrent write into the queried range conflicts
  * with `transaction` even when the query returned no document.
  */
 export async function assertNoOverlap(
   transaction: Transaction,
   context: ServerContext,
-  slot: AppointmentSlot & { practiceId: string },
+  slot: AppointmentSlot,
 ): Promise<void> {
   const range = getOverlapQueryRange({ start: slot.start, end: getAppointmentEnd(slot) });
   const query = context.firestore
     .collection('appointments')
-    .where('practiceId', '==', slot.practiceId)
     .where('providerUserId', '==', slot.providerUserId)
     .where('state', '==', 'confirmed')
     .where('start', '>=', Timestamp.fromMillis(range.start))
@@ -32,7 +31,7 @@ export async function assertNoOverlap(
 
   const conflict = findOverlappingAppointment(slot, appointments);
   if (!conflict) return;
-  throw new AppError('appointment_overlap', `Appointment ${slot.id} overlaps confirmed appointment ${conflict.id}`, {
+  throw new AppError('appointment_overlap', `Appointment ${slot.id} overlaps a confirmed appointment`, {
     start: conflict.start,
     end: getAppointmentEnd(conflict),
   });

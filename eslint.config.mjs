@@ -15,6 +15,7 @@ const TEXT_ATTRIBUTES = [
   'message',
   'description',
   'hint',
+  'error',
 ];
 
 export default defineConfig(
@@ -43,6 +44,15 @@ export default defineConfig(
     files: ['App.tsx', 'src/**/*.tsx'],
     plugins: { i18next },
     rules: {
+      // The plugin checks only JSX, so these selectors cover text passed to sheets and snackbars.
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(Property[key.name=/^(title|message|description|.*[lL]abel)$/], CallExpression[callee.name="showSnackbar"]) > Literal[value=/[a-zA-Z]/]',
+          message: 'Take user-facing text from src/i18n/translations.',
+        },
+      ],
       'i18next/no-literal-string': [
         'error',
         { mode: 'jsx-only', 'jsx-attributes': { include: TEXT_ATTRIBUTES }, callees: { exclude: ['.*'] } },

@@ -29,14 +29,6 @@ test.each([
 });
 
 test.each([
-  [1.25, '+1,3'],
-  [-0.8, '−0,8'],
-  [-0.01, '0'],
-])('formats a change of %d as %s', (value, expectedText) => {
-  expect(createFormatters('es-ES', 'UTC', true).formatChange(value)).toBe(expectedText);
-});
-
-test.each([
   [25000, 'CLP', 'CLP\u00a025,000'],
   [19.99, 'USD', '$19.99'],
   [1.25, 'KWD', 'KWD\u00a01.250'],

@@ -27,7 +27,7 @@ class LoopbackXmlHttpRequest {
   status = 0;
   responseText = '';
   withCredentials = false;
-  requestHeaders = { Connection: 'close' };
+  requestHeaders = {};
   responseHeaders = {};
 
   open(method, url) {
@@ -51,7 +51,8 @@ class LoopbackXmlHttpRequest {
 
   send(body) {
     if (isExternalUrl(this.url)) return this.failRequest();
-    this.request = http.request(this.url, { method: this.method, headers: this.requestHeaders }, (response) => {
+    const options = { method: this.method, headers: this.requestHeaders, agent: false };
+    this.request = http.request(this.url, options, (response) => {
       this.status = response.statusCode;
       this.responseHeaders = response.headers;
       this.setReadyState(READY_STATES.headersReceived);

@@ -6,13 +6,12 @@ import { waitForTriggers } from '../backend/waitForTriggers';
 import { LOOPBACK_HOST } from '../emulatorSettings';
 import { startPreviewMetro } from '../metro/startMetro';
 import { captureScreenshots } from '../screenshots/captureScreenshots';
-import { VARIANTS } from '../screenshots/variants';
 import { seedAll } from '../seed/seedAll';
 
 async function main() {
   const { positionals: tourNames, values } = parseArgs({
     allowPositionals: true,
-    options: { variant: { type: 'string', multiple: true, default: Object.keys(VARIANTS) } },
+    options: { variant: { type: 'string', multiple: true, default: ['dark'] } },
   });
 
   const previewPort = await getPort();

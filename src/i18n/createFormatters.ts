@@ -50,16 +50,9 @@ export function createFormatters(languageTag: string, timeZone: string, is24Hour
       .replace('-', '−');
   }
 
-  /** Like `formatDecimal`, with a sign on every non-zero value. */
-  function formatChange(value: number): string {
-    const magnitude = formatDecimal(Math.abs(value));
-    if (magnitude === '0') return magnitude;
-    return (value > 0 ? '+' : '−') + magnitude;
-  }
-
   function formatMoney(amount: number, currency: string): string {
     return getNumberFormat(languageTag, { style: 'currency', currency }).format(amount);
   }
 
-  return { formatDate, formatTime, formatWallClockTime, formatDateTime, formatDecimal, formatChange, formatMoney };
+  return { formatDate, formatTime, formatWallClockTime, formatDateTime, formatDecimal, formatMoney };
 }

@@ -11,7 +11,7 @@ export const tour: Tour = {
     // No save reaches the server, so the seeded data does not change.
     await page.route('**/saveDraft', (route) => route.fulfill(DENIAL));
 
-    await pressControl('10:00, Lucía Fernández');
+    await pressControl('Lucía Fernández');
     await pressControl(t('appointment:actions.startConsultation'));
     await fillField(t('consultation:fields.notes'), 'Sleeping better. Walks 30 minutes on most days.');
     await pressControl(t('common:actions.back'));

@@ -7,7 +7,7 @@ import { createFakeClock } from '../../dev/fakes/createFakeClock';
 import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
 import { createFakeMediaStore } from '../../dev/fakes/createFakeMediaStore';
 import { buildPatientQuery } from '../../src/api/patientFile';
-import { getAccessScope } from '../../src/auth/accessScope';
+import { getAccessScope } from '../../src/offline/cache/accessScope';
 import { SessionProvider, useSession } from '../../src/auth/SessionProvider';
 import { useOwnMemberships } from '../../src/auth/useOwnMemberships';
 import { buildReportDirectory, buildUploadName, buildUserDirectory } from '../../src/constants/localFileNames';

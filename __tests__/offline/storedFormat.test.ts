@@ -1,6 +1,6 @@
 import { buildPatientQuery } from '../../src/api/patientFile';
 import { buildOwnMembershipsQuery } from '../../src/api/practices';
-import { addAccessScope } from '../../src/auth/accessScope';
+import { addAccessScope } from '../../src/offline/cache/accessScope';
 import { USER_STORAGE_NAMES } from '../../src/constants/storageNames';
 import { createClipBytes } from '../support/mediaFiles';
 import storedEntries from './fixtures/storageVersion1.json';

@@ -2,7 +2,7 @@ import type { Membership } from '@sorrel/domain';
 import { useLayoutEffect } from 'react';
 import { buildOwnMembershipsQuery } from '../api/practices';
 import { useCachedQuery, type QueryState } from '../offline/cache/useCachedQuery';
-import { getAccessScope } from './accessScope';
+import { getAccessScope } from '../offline/cache/accessScope';
 import { useSession } from './SessionProvider';
 
 /** Listens to the user's memberships and evicts whatever was cached under access that the user no longer has. */

@@ -6,7 +6,7 @@ import { GUTTER, MIN_TARGET_SIZE } from '../theme';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { ConnectionBanner } from './ConnectionBanner';
-import { NotificationBell } from './NotificationBell';
+import { NotificationBell } from './notifications/NotificationBell';
 import { Touchable } from './Touchable';
 
 export function TabHeader({ title }: { title: string }) {

@@ -1,7 +1,7 @@
 import { canListPatients, MINUTE_MS } from '@sorrel/domain';
 import { useQuery } from '@tanstack/react-query';
 import { buildAuditEventsQuery, buildAuditPatientNameQuery } from '../api/activity';
-import { addAccessScope } from '../auth/accessScope';
+import { addAccessScope } from '../offline/cache/accessScope';
 import { usePractice } from '../auth/PracticeContext';
 import { useSession } from '../auth/SessionProvider';
 import { usePagedQuery } from './usePagedQuery';

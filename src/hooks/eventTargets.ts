@@ -4,7 +4,7 @@ import { buildConversationQuery } from '../api/chat';
 import { buildFormSummaryQuery } from '../api/formResponses';
 import { buildPatientQuery } from '../api/patientFile';
 import type { RemoteQuery } from '../api/remoteQuery';
-import { addAccessScope } from '../auth/accessScope';
+import { addAccessScope } from '../offline/cache/accessScope';
 import { useSession } from '../auth/SessionProvider';
 import { useCachedQuery } from '../offline/cache/useCachedQuery';
 

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback, useId, useMemo } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { toAppError } from '../api/runRequest';
-import { getAccessScope } from '../auth/accessScope';
+import { getAccessScope } from '../offline/cache/accessScope';
 import type { Session } from '../auth/openSession';
 import { usePractice } from '../auth/PracticeContext';
 import { useSession } from '../auth/SessionProvider';

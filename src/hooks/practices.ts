@@ -2,7 +2,7 @@ import type { Membership } from '@sorrel/domain';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildMembersQuery, buildPracticeQuery } from '../api/practices';
-import { addAccessScope } from '../auth/accessScope';
+import { addAccessScope } from '../offline/cache/accessScope';
 import { usePractice } from '../auth/PracticeContext';
 import { useSession } from '../auth/SessionProvider';
 import { useCachedQuery } from '../offline/cache/useCachedQuery';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { RemoteQuery, RemoteQueryKey } from '../api/remoteQuery';
-import { addAccessScope, getAccessScope } from '../auth/accessScope';
+import { addAccessScope, getAccessScope } from '../offline/cache/accessScope';
 import { usePractice } from '../auth/PracticeContext';
 import { useSession } from '../auth/SessionProvider';
 

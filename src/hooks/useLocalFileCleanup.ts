@@ -1,7 +1,7 @@
 import { DAY_MS, getErrorReason, type Membership } from '@sorrel/domain';
 import { focusManager, onlineManager, type QueryCacheNotifyEvent } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { getAccessScope } from '../auth/accessScope';
+import { getAccessScope } from '../offline/cache/accessScope';
 import { useSession } from '../auth/SessionProvider';
 import { buildReportDirectory, buildUploadDirectory } from '../constants/localFileNames';
 import { useDependencies } from '../dependencies/DependenciesContext';

@@ -1,5 +1,5 @@
 import type { RemoteQuery } from '../api/remoteQuery';
-import { addAccessScope } from '../auth/accessScope';
+import { addAccessScope } from '../offline/cache/accessScope';
 import { usePractice } from '../auth/PracticeContext';
 import { useSession } from '../auth/SessionProvider';
 import { useCachedQuery, type QuerySettings, type QueryState } from '../offline/cache/useCachedQuery';

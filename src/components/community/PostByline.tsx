@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Post } from '../../hooks/community';
-import { useRelativeDayName } from '../../hooks/useRelativeDayName';
+import { useRelativeDayName } from '../../hooks/formatters/useRelativeDayName';
 import { useFormatters } from '../../i18n/useFormatters';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';

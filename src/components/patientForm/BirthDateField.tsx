@@ -8,7 +8,7 @@ import { useLocale } from '../../i18n/LocaleProvider';
 import { useErrorTranslator } from '../../i18n/useErrorTranslator';
 import { useFormatters } from '../../i18n/useFormatters';
 import { FieldFrame } from '../FieldFrame';
-import { useDemographicsFormatter } from '../useDemographicsFormatter';
+import { useDemographicsFormatter } from '../../hooks/formatters/useDemographicsFormatter';
 import { DatePartInput, type DatePart } from './DatePartInput';
 
 const DIGIT_COUNTS: Record<DatePart, number> = { day: 2, month: 2, year: 4 };

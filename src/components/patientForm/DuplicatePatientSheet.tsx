@@ -2,9 +2,9 @@ import type { Patient } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { PatientRow } from '../PatientRow';
+import { PatientRow } from '../patients/PatientRow';
 import { Sheet } from '../Sheet';
-import { useDemographicsFormatter } from '../useDemographicsFormatter';
+import { useDemographicsFormatter } from '../../hooks/formatters/useDemographicsFormatter';
 
 interface DuplicatePatientSheetProps {
   duplicates: Patient[];

@@ -1,7 +1,7 @@
 import { hasPermission, type Consultation, type DraftFields, type Membership } from '@sorrel/domain';
 import { buildConsultationQuery, buildOwnDraftsQuery } from '../../api/consultations';
 import { buildOwnMembershipsQuery } from '../../api/practices';
-import { addAccessScope } from '../../auth/accessScope';
+import { addAccessScope } from '../cache/accessScope';
 import type { HandlerContext } from '../outbox/OutboxHandler';
 import type { DraftIdentity } from './DraftIdentity';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { PatientPickerSheet } from '../../components/PatientPickerSheet';
+import { PatientPickerSheet } from '../../components/patients/PatientPickerSheet';
 import { styles } from './styles';
 
 interface PatientFilterProps {

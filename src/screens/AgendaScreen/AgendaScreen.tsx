@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type FlatList } from 'react-native';
 import { usePermission } from '../../auth/PracticeContext';
 import { ActionButton } from '../../components/ActionButton';
-import { AppointmentCard } from '../../components/AppointmentCard';
+import { AppointmentCard } from '../../components/appointments/AppointmentCard';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';

@@ -1,6 +1,6 @@
 import { listWeekDays, type CalendarDate } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
-import { getAppointmentTone } from '../../components/AppointmentStateBadge';
+import { getAppointmentTone } from '../../components/appointments/AppointmentStateBadge';
 import { useToday } from '../../hooks/time';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useTheme } from '../../theme';

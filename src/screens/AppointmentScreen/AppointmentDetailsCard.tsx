@@ -2,15 +2,15 @@ import { getCalendarDate, getPatientName, isSameYear, type Appointment, type Pat
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePractice } from '../../auth/PracticeContext';
-import { AppointmentStateBadge } from '../../components/AppointmentStateBadge';
+import { AppointmentStateBadge } from '../../components/appointments/AppointmentStateBadge';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { useDemographicsFormatter } from '../../components/useDemographicsFormatter';
-import { useTimeRangeFormatter } from '../../components/useTimeRangeFormatter';
+import { useDemographicsFormatter } from '../../hooks/formatters/useDemographicsFormatter';
+import { useTimeRangeFormatter } from '../../hooks/formatters/useTimeRangeFormatter';
 import { useMemberNames } from '../../hooks/practices';
 import { useToday } from '../../hooks/time';
 import { capitalizeText } from '../../i18n/capitalizeText';

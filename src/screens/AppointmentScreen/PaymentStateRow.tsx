@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { PaymentStateBadge } from '../../components/PaymentStateBadge';
+import { PaymentStateBadge } from '../../components/payments/PaymentStateBadge';
 import { Touchable } from '../../components/Touchable';
 import { useAppointmentPayments, usePaymentOpener } from '../../hooks/payments';
 import { useFormatters } from '../../i18n/useFormatters';

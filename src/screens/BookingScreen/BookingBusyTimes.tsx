@@ -1,5 +1,5 @@
 import { useWatch, type Control } from 'react-hook-form';
-import { BusyTimes } from '../../components/BusyTimes';
+import { BusyTimes } from '../../components/appointments/BusyTimes';
 import { parseDuration, type BookingValues } from './bookingSchema';
 
 interface BookingBusyTimesProps {

@@ -4,7 +4,7 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/ChipGroup';
 import { FieldFrame } from '../../components/FieldFrame';
-import { PatientPickerSheet } from '../../components/PatientPickerSheet';
+import { PatientPickerSheet } from '../../components/patients/PatientPickerSheet';
 import { SelectField } from '../../components/SelectField';
 import { useProviderOptions } from '../../hooks/appointments';
 import { useOptionalPatient } from '../../hooks/useOptionalPatient';

@@ -1,5 +1,5 @@
 import { MINUTE_MS, type CalendarDate, type Instant } from '@sorrel/domain';
-import { toWallClockStart, type WallClockStart } from '../../components/StartTimeFields';
+import { toWallClockStart, type WallClockStart } from '../../components/appointments/StartTimeFields';
 
 const DEFAULT_TIME = '09:00';
 const HALF_HOUR_MS = 30 * MINUTE_MS;

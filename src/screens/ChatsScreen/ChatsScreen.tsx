@@ -3,7 +3,7 @@ import type { Conversation, Message } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { EmptyState } from '../../components/EmptyState';
-import { getUnsentStatus } from '../../components/MessageStatus';
+import { getUnsentStatus } from '../../components/chat/MessageStatus';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';

@@ -8,11 +8,11 @@ import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { CountBadge } from '../../components/CountBadge';
-import { MessageStatus, type UnsentStatus } from '../../components/MessageStatus';
+import { MessageStatus, type UnsentStatus } from '../../components/chat/MessageStatus';
 import { useConversationCacheWriter, useConversationTitles } from '../../hooks/chat';
 import { useMessageSummary } from '../../hooks/messages';
-import { useRelativeDayName } from '../../hooks/useRelativeDayName';
-import { useShortDateFormatter } from '../../hooks/useShortDateFormatter';
+import { useRelativeDayName } from '../../hooks/formatters/useRelativeDayName';
+import { useShortDateFormatter } from '../../hooks/formatters/useShortDateFormatter';
 import { useFormatters } from '../../i18n/useFormatters';
 import { styles } from './styles';
 

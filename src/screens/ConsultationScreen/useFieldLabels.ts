@@ -1,6 +1,6 @@
 import { mapMeasurementFields, type DraftField } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
-import { MEASUREMENT_UNITS } from '../../hooks/useMeasurementFormatters';
+import { MEASUREMENT_UNITS } from '../../hooks/formatters/useMeasurementFormatters';
 
 /** Returns the label of each draft field. A measurement's label includes its unit. */
 export function useFieldLabels(): Record<DraftField, string> {

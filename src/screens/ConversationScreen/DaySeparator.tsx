@@ -2,7 +2,7 @@ import type { Instant } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { useRelativeDayName } from '../../hooks/useRelativeDayName';
+import { useRelativeDayName } from '../../hooks/formatters/useRelativeDayName';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useStyles } from './styles';
 

@@ -6,7 +6,7 @@ import { usePractice } from '../../auth/PracticeContext';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
-import { getUnsentStatus } from '../../components/MessageStatus';
+import { getUnsentStatus } from '../../components/chat/MessageStatus';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Touchable } from '../../components/Touchable';
 import { useSenderResolver, useUnsentMessages } from '../../hooks/messages';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { MessageStatus, type UnsentStatus } from '../../components/MessageStatus';
+import { MessageStatus, type UnsentStatus } from '../../components/chat/MessageStatus';
 import { Touchable } from '../../components/Touchable';
 import { useMessageSummary, type SenderRole } from '../../hooks/messages';
 import { useFormatters } from '../../i18n/useFormatters';

@@ -1,4 +1,4 @@
-import { FilePreview } from '../../components/FilePreview';
+import { FilePreview } from '../../components/files/FilePreview';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { CenteredScreen } from '../../components/CenteredScreen';
 import { Notice } from '../../components/Notice';
 import { ScreenIntro } from '../../components/ScreenIntro';
-import { SignOutButton } from '../../components/SignOutButton';
+import { SignOutButton } from '../../components/account/SignOutButton';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useDependencies } from '../../dependencies/DependenciesContext';
 import type { AuthenticationResult } from '../../platform/DeviceLock';

@@ -7,7 +7,7 @@ import { v4 as createUuid } from 'uuid';
 import { usePractice } from '../../auth/PracticeContext';
 import { AppText } from '../../components/AppText';
 import { DateTimeField } from '../../components/DateTimeField';
-import { MeasurementFields } from '../../components/MeasurementFields';
+import { MeasurementFields } from '../../components/clinical/MeasurementFields';
 import { ScreenContent } from '../../components/ScreenContent';
 import { useDependencies } from '../../dependencies/DependenciesContext';
 import { useToday } from '../../hooks/time';

@@ -14,7 +14,7 @@ import { useConfirmation } from '../../components/ConfirmationProvider';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { useSnackbar } from '../../components/SnackbarProvider';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
-import { useWeightConfirmation } from '../../components/useWeightConfirmation';
+import { useWeightConfirmation } from '../../components/clinical/useWeightConfirmation';
 import { useMeasurementMutations } from '../../hooks/measurements';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { MeasurementFormValues } from './formValues';

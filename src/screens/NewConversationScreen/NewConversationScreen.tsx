@@ -5,7 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { ListRow } from '../../components/ListRow';
-import { PatientSearchList } from '../../components/PatientSearchList';
+import { PatientSearchList } from '../../components/patients/PatientSearchList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useDirectConversation } from '../../hooks/chat';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AddPatientsSheet } from '../../components/AddPatientsSheet';
+import { AddPatientsSheet } from '../../components/chat/AddPatientsSheet';
 import { Button } from '../../components/Button';
 import { FieldFrame } from '../../components/FieldFrame';
-import { GroupMemberList, type GroupMember } from '../../components/GroupMemberList';
+import { GroupMemberList, type GroupMember } from '../../components/chat/GroupMemberList';
 import { useErrorTranslator } from '../../i18n/useErrorTranslator';
 
 interface PatientsFieldProps {

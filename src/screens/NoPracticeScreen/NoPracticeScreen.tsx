@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../auth/SessionProvider';
 import { CenteredScreen } from '../../components/CenteredScreen';
 import { ScreenIntro } from '../../components/ScreenIntro';
-import { SignOutButton } from '../../components/SignOutButton';
+import { SignOutButton } from '../../components/account/SignOutButton';
 
 export function NoPracticeScreen() {
   const { t } = useTranslation('signIn');

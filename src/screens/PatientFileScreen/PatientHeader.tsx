@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useDemographicsFormatter } from '../../components/useDemographicsFormatter';
+import { useDemographicsFormatter } from '../../hooks/formatters/useDemographicsFormatter';
 import { PatientMenu } from './PatientMenu';
 import { styles } from './styles';
 import { useContactActions } from './useContactActions';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { usePractice } from '../../auth/PracticeContext';
 import { ActionButton } from '../../components/ActionButton';
-import { PatientSearchList } from '../../components/PatientSearchList';
+import { PatientSearchList } from '../../components/patients/PatientSearchList';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 

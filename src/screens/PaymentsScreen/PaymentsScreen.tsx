@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { usePractice } from '../../auth/PracticeContext';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
-import { PaymentCard } from '../../components/PaymentCard';
+import { PaymentCard } from '../../components/payments/PaymentCard';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { PAYMENT_APPEARANCES } from '../../components/PaymentStateBadge';
+import { PAYMENT_APPEARANCES } from '../../components/payments/PaymentStateBadge';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useTheme } from '../../theme';
 import { useStyles } from './styles';

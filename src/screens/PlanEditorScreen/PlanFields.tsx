@@ -2,7 +2,7 @@ import type { Patient, PlanTexts } from '@sorrel/domain';
 import { memo, useRef } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AllergyNotice } from '../../components/AllergyNotice';
+import { AllergyNotice } from '../../components/clinical/AllergyNotice';
 import { ControlledTextField } from '../../components/ControlledTextField';
 import { DateTimeField } from '../../components/DateTimeField';
 import { EnergyEstimate } from './EnergyEstimate';

@@ -4,7 +4,7 @@ import { usePermission } from '../../auth/PracticeContext';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { PlanStatus } from '../../components/PlanStatus';
+import { PlanStatus } from '../../components/clinical/PlanStatus';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { ScreenContent } from '../../components/ScreenContent';

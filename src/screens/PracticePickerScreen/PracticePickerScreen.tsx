@@ -2,9 +2,9 @@ import type { Membership } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { CenteredScreen } from '../../components/CenteredScreen';
-import { PracticeRow } from '../../components/PracticeRow';
+import { PracticeRow } from '../../components/account/PracticeRow';
 import { ScreenIntro } from '../../components/ScreenIntro';
-import { SignOutButton } from '../../components/SignOutButton';
+import { SignOutButton } from '../../components/account/SignOutButton';
 import { styles } from './styles';
 
 interface PracticePickerScreenProps {

@@ -1,6 +1,6 @@
 import { NOTIFICATION_KINDS } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
-import { NotificationPermissionPrompt } from '../../components/NotificationPermissionPrompt';
+import { NotificationPermissionPrompt } from '../../components/notifications/NotificationPermissionPrompt';
 import { QueryFallback } from '../../components/QueryFallback';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { useProfile } from '../../hooks/profile';

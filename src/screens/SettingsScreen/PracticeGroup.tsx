@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePractice } from '../../auth/PracticeContext';
 import { ListRow } from '../../components/ListRow';
-import { PracticeRow } from '../../components/PracticeRow';
+import { PracticeRow } from '../../components/account/PracticeRow';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { Sheet } from '../../components/Sheet';
 

@@ -5,7 +5,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenContent } from '../../components/ScreenContent';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SignOutButton } from '../../components/SignOutButton';
+import { SignOutButton } from '../../components/account/SignOutButton';
 import { useDependencies } from '../../dependencies/DependenciesContext';
 import type { ScreenProps } from '../../navigation/routes';
 import { ConnectionGroup } from './ConnectionGroup';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { ACCOUNT_EMAIL_INPUT_PROPS } from '../../components/accountEmailInputProps';
+import { ACCOUNT_EMAIL_INPUT_PROPS } from '../../components/account/accountEmailInputProps';
 import { Button } from '../../components/Button';
 import { CenteredScreen } from '../../components/CenteredScreen';
 import { ControlledTextField } from '../../components/ControlledTextField';

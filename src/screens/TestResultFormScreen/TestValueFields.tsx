@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ControlledTextField } from '../../components/ControlledTextField';
 import { IconButton } from '../../components/IconButton';
-import { ReferenceRangeBadge } from '../../components/ReferenceRangeBadge';
+import { ReferenceRangeBadge } from '../../components/clinical/ReferenceRangeBadge';
 import { useStyles } from './styles';
 import type { TestResultFormHandle } from './useTestResultForm';
 

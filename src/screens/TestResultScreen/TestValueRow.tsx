@@ -2,7 +2,7 @@ import { getReferenceRangeStatus, type TestValue } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { ReferenceRangeBadge } from '../../components/ReferenceRangeBadge';
+import { ReferenceRangeBadge } from '../../components/clinical/ReferenceRangeBadge';
 import { styles } from './styles';
 
 export function TestValueRow({ testValue }: { testValue: TestValue }) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
-import { useShortDateFormatter } from '../../../hooks/useShortDateFormatter';
+import { useShortDateFormatter } from '../../../hooks/formatters/useShortDateFormatter';
 import { NewRecordRows } from './NewRecordRows';
 import { styles } from './styles';
 import { SummaryRow } from './SummaryRow';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import type { IconName } from '../../../components/Icon';
 import { StatCard, StatCardRow } from '../../../components/StatCard';
-import { useMeasurementFormatters } from '../../../hooks/useMeasurementFormatters';
-import { useShortDateFormatter } from '../../../hooks/useShortDateFormatter';
+import { useMeasurementFormatters } from '../../../hooks/formatters/useMeasurementFormatters';
+import { useShortDateFormatter } from '../../../hooks/formatters/useShortDateFormatter';
 
 const CARD_COUNT = 3;
 /** In order of priority. The first `CARD_COUNT` that have a value get a card, and the others share a line. */

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ControlledTextField } from '../../../components/ControlledTextField';
-import { MeasurementFields } from '../../../components/MeasurementFields';
+import { MeasurementFields } from '../../../components/clinical/MeasurementFields';
 import type { FieldDictation } from '../dictation/useDictation';
 import { useDictationProps } from '../dictation/useDictationProps';
 import { useStyles } from '../styles';

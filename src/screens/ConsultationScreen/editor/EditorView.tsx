@@ -2,7 +2,7 @@ import { applyNoteTemplate, type Consultation, type ConsultationTextField, type 
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AllergyNotice } from '../../../components/AllergyNotice';
+import { AllergyNotice } from '../../../components/clinical/AllergyNotice';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import type { SheetOption } from '../../../components/OptionSheet';

@@ -5,7 +5,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../../components/ConfirmationProvider';
 import { useSnackbar } from '../../../components/SnackbarProvider';
-import { useWeightConfirmation } from '../../../components/useWeightConfirmation';
+import { useWeightConfirmation } from '../../../components/clinical/useWeightConfirmation';
 import { useDraftActions } from '../../../hooks/drafts';
 import type { DraftEditor } from '../../../offline/drafts/DraftEditor';
 import type { ClipRecording } from '../clips/useClipRecorder';

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { useMeasurementFormatters } from '../../../hooks/useMeasurementFormatters';
+import { useMeasurementFormatters } from '../../../hooks/formatters/useMeasurementFormatters';
 import { useStyles } from '../styles';
 
 interface NoteSectionsProps {

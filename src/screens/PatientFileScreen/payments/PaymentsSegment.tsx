@@ -1,7 +1,7 @@
 import type { Patient, Payment } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
-import { PaymentCard } from '../../../components/PaymentCard';
+import { PaymentCard } from '../../../components/payments/PaymentCard';
 import { QueryList } from '../../../components/QueryList';
 import { usePatientPayments } from '../../../hooks/payments';
 

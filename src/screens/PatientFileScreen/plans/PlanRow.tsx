@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { PLAN_STATE_STYLES, PlanStatus } from '../../../components/PlanStatus';
+import { PLAN_STATE_STYLES, PlanStatus } from '../../../components/clinical/PlanStatus';
 
 export const PlanRow = memo(function PlanRow({ plan, onPress }: { plan: Plan; onPress(plan: Plan): void }) {
   const { t } = useTranslation('plans');

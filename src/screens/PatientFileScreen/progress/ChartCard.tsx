@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { useMeasurementFormatters } from '../../../hooks/useMeasurementFormatters';
+import { useMeasurementFormatters } from '../../../hooks/formatters/useMeasurementFormatters';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { LineChart } from './LineChart';
 import { styles } from './styles';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Patient } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../auth/PracticeContext';
-import { AppointmentCard } from '../../../components/AppointmentCard';
+import { AppointmentCard } from '../../../components/appointments/AppointmentCard';
 import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryList } from '../../../components/QueryList';

@@ -50,7 +50,7 @@ export function useTestResult(patientId: string, testId: string): QueryState<Tes
 }
 
 /** Returns a function that copies a stored list row into the cache of `useTestResult`. */
-export function useTestResultPreloader(): (testResult: TestResult) => void {
+export function useTestResultCaching(): (testResult: TestResult) => void {
   const cache = useCache();
   const { outbox } = useSession();
   return useCallback(

@@ -1,4 +1,4 @@
-import { canEditClinicalText } from './patientRoutes';
+import { canEditClinicalFile } from './patientRoutes';
 import type { RouteTable } from './RouteTable';
 
 export type MeasurementRouteParams = {
@@ -8,7 +8,7 @@ export type MeasurementRouteParams = {
 
 export const measurementRoutes: RouteTable<MeasurementRouteParams> = {
   MeasurementForm: {
-    isAllowed: canEditClinicalText,
+    isAllowed: canEditClinicalFile,
     getComponent: () => require('../../screens/MeasurementFormScreen').MeasurementFormScreen,
   },
 };

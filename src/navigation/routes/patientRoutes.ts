@@ -13,7 +13,7 @@ export type PatientRouteParams = {
 };
 
 /** An editor also reads the stored text, so it needs both clinical permissions. */
-export function canEditClinicalText(membership: Membership): boolean {
+export function canEditClinicalFile(membership: Membership): boolean {
   return hasPermission(membership, 'clinical.view') && hasPermission(membership, 'clinical.edit');
 }
 
@@ -27,7 +27,7 @@ export const patientRoutes: RouteTable<PatientRouteParams> = {
     getComponent: () => require('../../screens/PatientFormScreen').PatientFormScreen,
   },
   HistoryEditor: {
-    isAllowed: canEditClinicalText,
+    isAllowed: canEditClinicalFile,
     getComponent: () => require('../../screens/HistoryEditorScreen').HistoryEditorScreen,
   },
 };

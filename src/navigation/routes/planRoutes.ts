@@ -1,4 +1,4 @@
-import { canEditClinicalText } from './patientRoutes';
+import { canEditClinicalFile } from './patientRoutes';
 import { requirePermission, type RouteTable } from './RouteTable';
 
 export type PlanRouteParams = {
@@ -13,7 +13,7 @@ export const planRoutes: RouteTable<PlanRouteParams> = {
     getComponent: () => require('../../screens/PlanScreen').PlanScreen,
   },
   PlanEditor: {
-    isAllowed: canEditClinicalText,
+    isAllowed: canEditClinicalFile,
     getComponent: () => require('../../screens/PlanEditorScreen').PlanEditorScreen,
   },
 };

@@ -1,4 +1,4 @@
-import { canEditClinicalText } from './patientRoutes';
+import { canEditClinicalFile } from './patientRoutes';
 import { requirePermission, type RouteTable } from './RouteTable';
 
 export type TestRouteParams = {
@@ -17,7 +17,7 @@ export const testRoutes: RouteTable<TestRouteParams> = {
     getComponent: () => require('../../screens/TestResultScreen').TestResultScreen,
   },
   TestResultForm: {
-    isAllowed: canEditClinicalText,
+    isAllowed: canEditClinicalFile,
     getComponent: () => require('../../screens/TestResultFormScreen').TestResultFormScreen,
   },
 };

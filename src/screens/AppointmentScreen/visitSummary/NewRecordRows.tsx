@@ -3,7 +3,7 @@ import type { Instant, TestResult } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 import { usePractice } from '../../../auth/PracticeContext';
 import { useFormResponseOpener } from '../../../hooks/formResponses';
-import { useTestResultPreloader } from '../../../hooks/testResults';
+import { useTestResultCaching } from '../../../hooks/testResults';
 import { listNewTests } from './listNewTests';
 import { SummaryRow } from './SummaryRow';
 import { UnavailableRow } from './UnavailableRow';
@@ -16,7 +16,7 @@ export function NewRecordRows({ patientId, queries: { tests, forms }, since }: S
   const { t } = useTranslation('visitSummary');
   const navigation = useNavigation();
   const { timezone } = usePractice().practice;
-  const preloadTestResult = useTestResultPreloader();
+  const preloadTestResult = useTestResultCaching();
   const openFormResponse = useFormResponseOpener();
   const newTests = listNewTests(tests.data ?? [], since, timezone);
   const newForms = forms.data?.filter(({ submittedAt }) => submittedAt > since) ?? [];

@@ -7,7 +7,7 @@ import { ActionButton } from '../../../components/ActionButton';
 import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
 import { QueryList } from '../../../components/QueryList';
-import { useTestResultPreloader, useTestResultRows } from '../../../hooks/testResults';
+import { useTestResultCaching, useTestResultRows } from '../../../hooks/testResults';
 import { TestResultRow } from './TestResultRow';
 
 export function TestsSegment({ patient }: { patient: Patient }) {
@@ -15,7 +15,7 @@ export function TestsSegment({ patient }: { patient: Patient }) {
   const navigation = useNavigation();
   const canEdit = usePermission('clinical.edit');
   const query = useTestResultRows(patient.id);
-  const preloadTestResult = useTestResultPreloader();
+  const preloadTestResult = useTestResultCaching();
 
   const openTest = useCallback(
     (testResult: TestResult) => {

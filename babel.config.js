@@ -1,5 +1,8 @@
+const { dependencies } = require('./package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // With the runtime's version, Babel imports its newer helpers instead of copying them into each module.
+  presets: [['module:@react-native/babel-preset', { enableBabelRuntime: dependencies['@babel/runtime'] }]],
   plugins: [
     // The FormatJS polyfills contain static class blocks.
     '@babel/plugin-transform-class-static-block',

@@ -107,9 +107,9 @@ export const appointment = defineTranslations({
     },
     outOfScope: {
       title: 'No tienes asignado a este paciente',
-      message: 'Un titular debe reasignarte la ficha para que puedas abrirla.',
+      message: 'El titular debe reasignarte la ficha para que puedas abrirla.',
       pendingMessage:
-        'Si aún no tiene nutricionista, se te asignará al confirmar. Si ya tiene, un titular debe reasignar la ficha.',
+        'Si aún no tiene nutricionista, se te asignará al confirmar. Si ya tiene, el titular debe reasignar la ficha.',
     },
     visits: {
       upcoming: 'Próximas',
@@ -167,9 +167,9 @@ export const appointment = defineTranslations({
     },
     outOfScope: {
       title: 'Este paciente não está atribuído a você',
-      message: 'Um responsável pela clínica precisa transferir o prontuário para que você possa abri-lo.',
+      message: 'O responsável pelo consultório precisa transferir o prontuário para que você possa abri-lo.',
       pendingMessage:
-        'Se ainda não tiver nutricionista, será atribuído a você ao confirmar. Caso contrário, um responsável pela clínica precisa transferir o prontuário.',
+        'Se ainda não tiver nutricionista, será atribuído a você ao confirmar. Caso contrário, o responsável pelo consultório precisa transferir o prontuário.',
     },
     visits: {
       upcoming: 'Próximos',

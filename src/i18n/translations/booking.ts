@@ -41,7 +41,7 @@ export const booking = defineTranslations({
     provider: 'Nutricionista',
     providerRequired: 'Elige un nutricionista.',
     type: 'Tipo',
-    types: { followUp: 'Seguimiento', firstVisit: 'Primera visita', online: 'En línea' },
+    types: { followUp: 'Seguimiento', firstVisit: 'Primera consulta', online: 'En línea' },
     duration: 'Duración',
     minuteUnit: 'min',
     date: 'Fecha',
@@ -64,7 +64,7 @@ export const booking = defineTranslations({
       title: 'Reprogramar',
       current: 'Horario actual',
       submit: 'Guardar nueva hora',
-      success: 'Cambiada al {{dateTime}}',
+      success: 'Reprogramada para el {{dateTime}}',
     },
   },
   pt: {

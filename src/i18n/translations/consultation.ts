@@ -215,7 +215,7 @@ export const consultation = defineTranslations({
     signed: {
       title: 'Consulta firmada',
       reassigned: 'La consulta está en la ficha del paciente. Ya no lo tienes asignado, así que no puedes abrirla.',
-      bookFollowUp: 'Agendar el seguimiento',
+      bookFollowUp: 'Reservar el seguimiento',
     },
     addendum: {
       add: 'Añadir adenda',
@@ -248,7 +248,7 @@ export const consultation = defineTranslations({
     title: 'Consulta',
     fields: {
       reason: 'Motivo da consulta',
-      notes: 'Notas subjetivas',
+      notes: 'Anotações subjetivas',
       assessment: 'Avaliação',
       planChanges: 'Mudanças no plano',
     },
@@ -330,20 +330,20 @@ export const consultation = defineTranslations({
     discard: {
       action: 'Descartar rascunho',
       title: 'Descartar este rascunho?',
-      message: 'As notas, medidas e áudios serão excluídos e não poderão ser recuperados.',
+      message: 'As anotações, as medidas e os áudios serão excluídos e não poderão ser recuperados.',
       confirm: 'Descartar',
       done: 'Rascunho descartado',
     },
     signed: {
       title: 'Consulta assinada',
       reassigned:
-        'A consulta está no prontuário. Este paciente não está mais com você, por isso não é possível abri-la.',
+        'A consulta está no prontuário. Este paciente não está mais atribuído a você, por isso não é possível abri-la.',
       bookFollowUp: 'Agendar o retorno',
     },
     addendum: {
       add: 'Adicionar adendo',
       label: 'Adendo',
-      hint: 'Ele entra abaixo das notas com a data e o seu nome, e não pode ser alterado.',
+      hint: 'Ele entra abaixo das anotações com a data e o seu nome, e não pode ser alterado.',
       save: 'Salvar adendo',
       done: 'Adendo adicionado',
       discardTitle: 'Descartar este adendo?',

@@ -31,8 +31,7 @@ export const files = defineTranslations({
     sourceTitle: 'Anexar um arquivo',
     sourceHint: 'Um PDF ou uma imagem de até {{megabytes}} MB.',
     sources: { camera: 'Tirar uma foto', photos: 'Escolher da galeria', files: 'Escolher um arquivo' },
-    cameraDenied:
-      'O Sorrel não tem permissão para usar a câmera. Ative nas configurações ou escolha uma foto ou um arquivo.',
+    cameraDenied: 'O Sorrel não tem permissão para usar a câmera. Ative nos ajustes ou escolha uma foto ou um arquivo.',
     types: { pdf: 'PDF', image: 'Imagem', unknown: 'Arquivo' },
     zoomIn: 'Ampliar',
     zoomOut: 'Reduzir',

@@ -55,9 +55,9 @@ export const history = defineTranslations({
     },
   },
   pt: {
-    sections: { conditions: 'Condições', medications: 'Medicamentos', allergies: 'Alergias', habits: 'Hábitos' },
+    sections: { conditions: 'Patologias', medications: 'Medicamentos', allergies: 'Alergias', habits: 'Hábitos' },
     edit: {
-      conditions: 'Editar condições',
+      conditions: 'Editar patologias',
       medications: 'Editar medicamentos',
       allergies: 'Editar alergias',
       habits: 'Editar hábitos',

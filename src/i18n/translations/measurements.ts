@@ -62,7 +62,8 @@ export const measurements = defineTranslations({
     },
     deletion: {
       title: '¿Eliminar esta medición?',
-      message: 'El registro del {{date}} se marcará como erróneo y dejará de aparecer en la lista y en los gráficos.',
+      message:
+        'La medición del {{date}} se marcará como registrada por error y dejará de aparecer en la lista y en los gráficos.',
       confirm: 'Eliminar medición',
       done: 'Medición eliminada',
     },
@@ -101,7 +102,7 @@ export const measurements = defineTranslations({
     },
     deletion: {
       title: 'Excluir esta medida?',
-      message: 'O registro de {{date}} será marcado como lançado por engano e sairá da lista e dos gráficos.',
+      message: 'A medida de {{date}} será marcada como registrada por engano e sairá da lista e dos gráficos.',
       confirm: 'Excluir medida',
       done: 'Medida excluída',
     },

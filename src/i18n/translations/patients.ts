@@ -51,7 +51,7 @@ export const patients = defineTranslations({
     sexes: { female: 'Femenino', male: 'Masculino', other: 'Otro' },
     archived: 'Ficha archivada',
     filters: { active: 'Activos', archived: 'Archivados' },
-    empty: 'Aún no hay pacientes: añádelos desde el ordenador o al dar una cita',
+    empty: 'Aún no hay pacientes: añádelos desde el ordenador o al reservar una cita',
     noArchived: {
       title: 'No hay pacientes archivados',
       message: 'Puedes archivar a un paciente desde el menú de su ficha.',

@@ -21,7 +21,7 @@ export const reports = defineTranslations({
     planTitle: 'Plano de tratamento',
     progressTitle: 'Relatório de evolução',
     preview: 'Prévia do PDF',
-    sendInChat: 'Enviar no chat',
+    sendInChat: 'Enviar na conversa',
     share: 'Compartilhar',
     offline: { title: 'O PDF precisa de conexão', message: 'Ele será criado assim que a conexão voltar.' },
   },

@@ -28,7 +28,7 @@ export const visitSummary = defineTranslations({
     },
   },
   es: {
-    title: 'Antes de la visita',
+    title: 'Antes de la consulta',
     closedTitle: 'La ficha hoy',
     parts: {
       history: 'Patologías y medicación',
@@ -47,7 +47,7 @@ export const visitSummary = defineTranslations({
     moreTests: 'Más análisis nuevos',
     moreForms: 'Más formularios nuevos',
     firstVisit: {
-      title: 'Primera visita',
+      title: 'Primera consulta',
       message: 'No hay consultas anteriores en la ficha.',
       history: 'Preguntar por alergias, patologías y medicación',
       measurements: 'Medir el peso y la altura',
@@ -57,7 +57,7 @@ export const visitSummary = defineTranslations({
     title: 'Antes da consulta',
     closedTitle: 'O prontuário hoje',
     parts: {
-      history: 'Condições e medicamentos',
+      history: 'Patologias e medicamentos',
       measurements: 'Medidas',
       consultation: 'Última consulta',
       plan: 'Plano ativo',
@@ -75,7 +75,7 @@ export const visitSummary = defineTranslations({
     firstVisit: {
       title: 'Primeira consulta',
       message: 'Não há consultas anteriores no prontuário.',
-      history: 'Perguntar sobre alergias, condições e medicamentos',
+      history: 'Perguntar sobre alergias, patologias e medicamentos',
       measurements: 'Medir peso e altura',
     },
   },

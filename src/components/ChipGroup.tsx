@@ -3,6 +3,7 @@ import { createThemedStyles, getTint, GUTTER, MIN_TARGET_SIZE, RADIUS } from '..
 import { AppText } from './AppText';
 import type { ChoiceProps } from './Choice';
 import { Touchable } from './Touchable';
+import { useCenteredSelection } from './useCenteredSelection';
 
 interface ChipGroupProps<Value> extends ChoiceProps<Value> {
   /** True keeps the chips on one scrolling line that extends across the parent's gutters. By default they wrap. */
@@ -16,6 +17,7 @@ export function ChipGroup<Value extends string | number>({
   isScrollable,
 }: ChipGroupProps<Value>) {
   const styles = useStyles();
+  const { scrollViewRef, recordItemLayout } = useCenteredSelection(value);
   const chips = options.map((option) => {
     const isSelected = option.value === value;
     return (
@@ -23,6 +25,7 @@ export function ChipGroup<Value extends string | number>({
         key={option.value}
         role="radio"
         aria-checked={isSelected}
+        onLayout={isScrollable ? (event) => recordItemLayout(option.value, event) : undefined}
         onPress={() => onChange(option.value)}
         style={styles.target}
       >
@@ -43,6 +46,7 @@ export function ChipGroup<Value extends string | number>({
     );
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       showsHorizontalScrollIndicator={false}

@@ -1,30 +1,16 @@
-import { useEffect, useRef, useState } from 'react';
-import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { ScrollView, View } from 'react-native';
 import { createThemedStyles, GUTTER, MIN_TARGET_SIZE } from '../theme';
 import { AppText } from './AppText';
 import type { ChoiceProps } from './Choice';
 import { Touchable } from './Touchable';
+import { useCenteredSelection } from './useCenteredSelection';
 
 const TAB_PADDING = 9;
 
 /** A scrolling row of tabs that keeps the selected one centered. */
 export function SegmentTabs<Value extends string>({ options, value, onChange }: ChoiceProps<Value>) {
   const styles = useStyles();
-  const windowWidth = useWindowDimensions().width;
-  const isMotionReduced = useReducedMotion();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const [tabCenters, setTabCenters] = useState<Record<string, number>>({});
-  const selectedCenter = value === null ? undefined : tabCenters[value];
-
-  useEffect(() => {
-    if (selectedCenter === undefined) return;
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2), animated: !isMotionReduced });
-  }, [selectedCenter, windowWidth, isMotionReduced]);
-
-  function recordTabCenter(tabValue: Value, { x, width }: LayoutRectangle) {
-    setTabCenters((centers) => ({ ...centers, [tabValue]: x + width / 2 }));
-  }
+  const { scrollViewRef, recordItemLayout } = useCenteredSelection(value);
 
   return (
     <View style={styles.container}>
@@ -42,7 +28,7 @@ export function SegmentTabs<Value extends string>({ options, value, onChange }: 
               key={option.value}
               role="tab"
               aria-selected={isSelected}
-              onLayout={(event) => recordTabCenter(option.value, event.nativeEvent.layout)}
+              onLayout={(event) => recordItemLayout(option.value, event)}
               onPress={() => onChange(option.value)}
               style={styles.tab}
             >

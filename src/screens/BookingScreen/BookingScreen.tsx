@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import { usePermission, usePractice } from '../../auth/PracticeContext';
-import { Button } from '../../components/Button';
 import { ControlledTextField } from '../../components/ControlledTextField';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { SaveFooter } from '../../components/SaveFooter';
 import { Screen } from '../../components/Screen';
 import { ScreenContent } from '../../components/ScreenContent';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -76,10 +75,7 @@ export function BookingScreen({ navigation, route: { params } }: ScreenProps<'Bo
       <ScreenHeader title={t('title')} />
       <ScreenContent
         footer={
-          <>
-            <ErrorNotice error={error} />
-            <Button label={t('submit')} isBusy={createAppointment.isPending} onPress={submitBooking} />
-          </>
+          <SaveFooter label={t('submit')} error={error} isSaving={createAppointment.isPending} onSave={submitBooking} />
         }
       >
         <ParticipantFields control={control} setValue={setValue} initialProviderId={params.providerUserId} />

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { usePractice } from '../../auth/PracticeContext';
 import { AppText } from '../../components/AppText';
 import { BusyTimes } from '../../components/appointments/BusyTimes';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { ListRow } from '../../components/ListRow';
+import { SaveFooter } from '../../components/SaveFooter';
 import { ScreenContent } from '../../components/ScreenContent';
 import { useSnackbar } from '../../components/SnackbarProvider';
 import { StartTimeFields, toWallClockStart, type WallClockStart } from '../../components/appointments/StartTimeFields';
@@ -53,10 +52,12 @@ export function RescheduleForm({ appointment }: { appointment: Appointment }) {
   return (
     <ScreenContent
       footer={
-        <>
-          <ErrorNotice error={error} />
-          <Button label={t('reschedule.submit')} isDisabled={!isChanged} onPress={() => saveStart().catch(setError)} />
-        </>
+        <SaveFooter
+          label={t('reschedule.submit')}
+          error={error}
+          isDisabled={!isChanged}
+          onSave={() => saveStart().catch(setError)}
+        />
       }
     >
       <Card>

@@ -43,45 +43,50 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {IS_BLURRED && <BlurView colorScheme={colorScheme} style={StyleSheet.absoluteFill} />}
-      <View style={[StyleSheet.absoluteFill, styles.background]} />
-      <Animated.View style={[styles.highlight, { width: tabWidth }, highlightStyle]} />
-      {state.routes.map((route, index) => {
-        const name = route.name as TabName;
-        const label = t(`tabs.${name}`);
-        const color = index === state.index ? 'primary' : 'textSecondary';
-        const unreadCount = name === 'Chats' ? unreadMessageCount : 0;
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-label={unreadCount > 0 ? t('tabWithUnread', { tab: label, unreadCount }) : label}
-            aria-selected={index === state.index}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={label}
-            onPress={() => selectTab(route)}
-            style={styles.tab}
-          >
-            <Icon name={TAB_ICONS[name]} size={24} color={color} />
-            <AppText
-              variant="captionStrong"
-              color={color}
-              numberOfLines={1}
-              allowFontScaling={false}
-              style={{ fontSize: Math.min(11, tabWidth / 6.2) }}
+    <>
+      <View style={[styles.backdrop, { height: bottom + TAB_BAR.height / 2 }]} />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {IS_BLURRED && <BlurView colorScheme={colorScheme} style={StyleSheet.absoluteFill} />}
+        <View style={[StyleSheet.absoluteFill, styles.background]} />
+        <Animated.View style={[styles.highlight, { width: tabWidth }, highlightStyle]} />
+        {state.routes.map((route, index) => {
+          const name = route.name as TabName;
+          const label = t(`tabs.${name}`);
+          const color = index === state.index ? 'primary' : 'textSecondary';
+          const unreadCount = name === 'Chats' ? unreadMessageCount : 0;
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={unreadCount > 0 ? t('tabWithUnread', { tab: label, unreadCount }) : label}
+              aria-selected={index === state.index}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
+              onPress={() => selectTab(route)}
+              style={styles.tab}
             >
-              {label}
-            </AppText>
-            <CountBadge count={unreadCount} style={styles.badge} />
-          </Touchable>
-        );
-      })}
-    </View>
+              <Icon name={TAB_ICONS[name]} size={24} color={color} />
+              <AppText
+                variant="captionStrong"
+                color={color}
+                numberOfLines={1}
+                allowFontScaling={false}
+                style={{ fontSize: Math.min(11, tabWidth / 6.2) }}
+              >
+                {label}
+              </AppText>
+              <CountBadge count={unreadCount} style={styles.badge} />
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // Hides scrolled content between the bar and the bottom of the window.
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.background },
   bar: {
     position: 'absolute',
     left: TAB_BAR.inset,
@@ -91,12 +96,13 @@ const useStyles = createThemedStyles((colors) => ({
     padding: BAR_PADDING,
     borderRadius: TAB_BAR.radius,
     overflow: 'hidden',
+    boxShadow: `0 2px 12px -5px ${colors.scrim}`,
   },
   background: {
     borderWidth: 1,
     borderColor: colors.control,
     borderRadius: TAB_BAR.radius,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
     opacity: IS_BLURRED ? 0.8 : 1,
   },
   highlight: {
@@ -105,7 +111,7 @@ const useStyles = createThemedStyles((colors) => ({
     bottom: BAR_PADDING,
     left: BAR_PADDING,
     borderRadius: TAB_BAR.radius - BAR_PADDING,
-    backgroundColor: colors.surfaceSelected,
+    backgroundColor: colors.surface,
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   badge: { position: 'absolute', top: 2, left: '55%' },

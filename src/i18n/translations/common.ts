@@ -109,7 +109,7 @@ export const common = defineTranslations({
       Agenda: 'Agenda',
       Patients: 'Pacientes',
       Chats: 'Conversas',
-      Payments: 'Finanças',
+      Payments: 'Pagamentos',
       Community: 'Comunidade',
     },
     tabWithUnread: '{{tab}}, não lidas: {{unreadCount}}',

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@sorrel/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Timestamp } from 'firebase-admin/firestore';
 import { createFakeClock } from '../../dev/fakes/createFakeClock';
+import { buildUnreadFields } from '../../functions/src/chat/buildUnreadFields';
 import { LOCK_TIMEOUT_MINUTES } from '../../src/auth/lockTimeout';
 import { PAGE_SIZE } from '../../src/hooks/usePagedQuery';
 import { firestore, readDocument } from '../support/admin';
@@ -26,7 +27,7 @@ async function readUnreadCount(conversation, user) {
 
 /** Resolves a round trip after the app has rendered `unreadCount`, so any request that it causes has started. */
 async function setUnreadCount(conversation, user, unreadCount) {
-  await firestore.doc(`conversations/${conversation.id}`).update({ unreadCounts: { [user.id]: unreadCount } });
+  await firestore.doc(`conversations/${conversation.id}`).update(buildUnreadFields({ [user.id]: unreadCount }));
   await screen.findByLabelText(`Chats, unread: ${unreadCount}`, { includeHiddenElements: true });
   await waitUntil(async () => expect(await readUnreadCount(conversation, user)).toBe(unreadCount));
 }
@@ -56,6 +57,17 @@ describe('unread counts', () => {
 
     expect(await screen.findByLabelText(/^Lucía Fernández, Second, /)).toBeOnTheScreen();
     expect(await screen.findByLabelText('Chats')).toBeOnTheScreen();
+  });
+
+  test('the tab counts a conversation that is not in the first page of the list', async () => {
+    const { owner, patient } = await createChatPractice();
+    const oldFields = { lastActivityAt: Timestamp.fromMillis(0), ...buildUnreadFields({ [owner.id]: 3 }) };
+    await createSyncedConversation([patient], [owner], oldFields);
+    await Promise.all(Array.from({ length: PAGE_SIZE - 1 }, () => createSyncedConversation([patient], [owner])));
+
+    await renderApp({ user: owner });
+
+    expect(await screen.findByLabelText('Chats, unread: 3')).toBeOnTheScreen();
   });
 
   test('an open conversation is marked read only when the app returns to the foreground', async () => {

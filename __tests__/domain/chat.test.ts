@@ -1,5 +1,4 @@
 import {
-  countUnreadMessages,
   createConversationRequestSchema,
   messageTextField,
   selectLastMessage,
@@ -63,24 +62,5 @@ describe('selectLastMessage', () => {
     const second = { id: 'b', createdAt: 1, text: 'Second' };
 
     expect([selectLastMessage(first, second), selectLastMessage(second, first)]).toEqual([second, second]);
-  });
-});
-
-describe('countUnreadMessages', () => {
-  const membership = { practiceId: 'practice', userId: 'user' };
-  const rows = [{ id: 'recent', unreadCounts: { user: 2, colleague: 5 } }];
-  const event = { practiceId: 'practice', kind: 'message', targetId: 'older' };
-
-  test('adds the event of a conversation beyond the first page to the counters of that page', () => {
-    expect(countUnreadMessages(membership, { rows, hasMore: true }, [event])).toBe(3);
-  });
-
-  test.each([
-    ['a conversation in the first page', { targetId: 'recent' }, true],
-    ['another practice', { practiceId: 'other' }, true],
-    ['another kind', { kind: 'booking' }, true],
-    ['a conversation absent from a complete list', {}, false],
-  ])('ignores an event of %s', (_description, eventFields, hasMore) => {
-    expect(countUnreadMessages(membership, { rows, hasMore }, [{ ...event, ...eventFields }])).toBe(2);
   });
 });

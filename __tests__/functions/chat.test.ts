@@ -57,6 +57,13 @@ describe('createConversation', () => {
     await expect(createGroup(assistant, [lucia, tom], conversationId)).rejects.toMatchObject({ reason: 'not_allowed' });
   });
 
+  test('rejects the id of a deleted conversation whose messages remain', async () => {
+    const id = randomUUID();
+    await createTestMessage({ id }, tom);
+
+    await expect(createGroup(associate, [lucia], id)).rejects.toMatchObject({ reason: 'not_allowed' });
+  });
+
   test("rejects a group with one patient outside the caller's scope", async () => {
     await expect(createGroup(associate, [lucia, tom])).rejects.toMatchObject({ reason: 'not_allowed' });
   });
@@ -137,7 +144,10 @@ describe('markConversationRead', () => {
 
     await owner.api.markConversationRead({ conversationId: conversation.id });
 
-    await expectConversation(conversation.id, { unreadCounts: { [owner.id]: 0, [assistant.id]: 1 } });
+    await expectConversation(conversation.id, {
+      unreadCounts: { [owner.id]: 0, [assistant.id]: 1 },
+      hasUnread: { [owner.id]: false, [assistant.id]: true },
+    });
     expect(await listDocuments('notificationEvents', { targetId: conversation.id, read: false })).toMatchObject([
       { userId: assistant.id },
     ]);
@@ -159,9 +169,25 @@ describe('conversation triggers', () => {
 
     await firestore.doc(`patients/${patient.id}`).update({ assignedUserId: null });
 
-    await expectConversation(direct.id, { staffIds: [owner.id], unreadCounts: { [owner.id]: 2 } });
+    await expectConversation(direct.id, {
+      staffIds: [owner.id],
+      unreadCounts: { [owner.id]: 2 },
+      hasUnread: { [owner.id]: true },
+    });
     await expectConversation(group.id, { staffIds: [owner.id] });
     await expectConversation(unrelated.id, { staffIds: [associate.id] });
+  });
+
+  test('marks the events of a transferred conversation read for the member who lost it', async () => {
+    const patient = await createPatient({ assignedUserId: associate.id });
+    const conversation = await createTestConversation([patient], [associate]);
+    await createTestMessage(conversation, patient);
+    await expectConversation(conversation.id, { hasUnread: { [associate.id]: true } });
+
+    await firestore.doc(`patients/${patient.id}`).update({ assignedUserId: null });
+
+    await expectConversation(conversation.id, { staffIds: [owner.id] });
+    expect(await listDocuments('notificationEvents', { targetId: conversation.id })).toMatchObject([{ read: true }]);
   });
 
   test.each([

@@ -6,11 +6,14 @@ import {
   type Membership,
   type Message,
 } from '@sorrel/domain';
-import { collection, doc, getDocFromServer, orderBy, query, serverTimestamp, where } from 'firebase/firestore';
+import { collection, doc, getDocFromServer, limit, orderBy, query, serverTimestamp, where } from 'firebase/firestore';
 import type { Backend } from './backend';
 import { commitWrites } from './commitWrites';
-import { defineDocumentQuery, definePagedQuery } from './remoteQuery';
+import { defineDocumentQuery, defineListQuery, definePagedQuery } from './remoteQuery';
 import { runRequest } from './runRequest';
+
+/** The tab badge shows at most "99+", and each of these conversations adds at least one to it. */
+const UNREAD_CONVERSATION_LIMIT = 100;
 
 /** A denial means that the user was removed from the conversation, so it also evicts the cached messages. */
 export function buildConversationQuery(conversationId: string) {
@@ -36,6 +39,18 @@ export function buildConversationsQuery(
       where('practiceId', '==', practiceId),
       where('staffIds', 'array-contains', userId),
       orderBy('lastActivityAt', 'desc'),
+    ),
+  );
+}
+
+export function buildUnreadConversationsQuery({ practiceId, userId }: Membership) {
+  return defineListQuery({ name: 'unreadConversations' }, conversationSchema, (firestore) =>
+    query(
+      collection(firestore, 'conversations'),
+      where('practiceId', '==', practiceId),
+      where('staffIds', 'array-contains', userId),
+      where(`hasUnread.${userId}`, '==', true),
+      limit(UNREAD_CONVERSATION_LIMIT),
     ),
   );
 }

@@ -1,12 +1,13 @@
-import { countUnreadMessages } from '@sorrel/domain';
-import { usePractice } from '../auth/PracticeContext';
+import { buildUnreadConversationsQuery } from '../api/chat';
+import { usePermission, usePractice } from '../auth/PracticeContext';
 import { useRecentConversations } from './chat';
-import { useUnreadEvents } from './notifications';
+import { useRemoteQuery } from './useRemoteQuery';
 
-/** Reuses the bell's query, because a range filter on `unreadCounts.{userId}` would need a composite index per user. */
+/** Returns the number of unread messages in the active practice. Makes no request without the `chat` permission. */
 export function useUnreadMessageCount(): number {
   const { membership } = usePractice();
-  const firstPage = useRecentConversations().data;
-  const unreadEvents = useUnreadEvents();
-  return firstPage ? countUnreadMessages(membership, firstPage, unreadEvents) : 0;
+  // Keeps the list's first page live from launch, so that it agrees with the badge when it first opens offline.
+  useRecentConversations();
+  const query = useRemoteQuery(buildUnreadConversationsQuery(membership), { isEnabled: usePermission('chat') });
+  return (query.data ?? []).reduce((total, { unreadCounts }) => total + (unreadCounts[membership.userId] ?? 0), 0);
 }

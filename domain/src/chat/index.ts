@@ -2,7 +2,6 @@ import type { ConversationRequest, CreateConversationRequest, UpdateConversation
 
 export * from './chatRequests';
 export * from './conversationAccess';
-export * from './countUnreadMessages';
 export * from './lastMessage';
 
 export interface ChatCallables {

@@ -2,6 +2,7 @@ import { canChatWithPatients, getPatientName, parseRecords, patientSchema, type 
 import type { Transaction } from 'firebase-admin/firestore';
 import { assertAllowed, findMembership } from '../core/authorization';
 import type { CallContext, ServerContext } from '../core/context';
+import { isValidId } from '../core/isValidId';
 
 /** Reads `patientIds` in one request, omitting the patients that do not exist. */
 export async function findPatients(
@@ -9,8 +10,8 @@ export async function findPatients(
   context: ServerContext,
   patientIds: string[],
 ): Promise<Patient[]> {
-  if (patientIds.length === 0) return [];
-  const references = patientIds.map((patientId) => context.firestore.doc(`patients/${patientId}`));
+  const references = patientIds.filter(isValidId).map((patientId) => context.firestore.doc(`patients/${patientId}`));
+  if (references.length === 0) return [];
   return parseRecords(patientSchema, await transaction.getAll(...references));
 }
 

@@ -59,13 +59,17 @@ export function createConversation(
       return { conversationId };
     }
 
+    // Deleting a conversation leaves its messages, which a new conversation with the same id would expose.
+    const messages = document.ref.collection('messages');
+    assertAllowed((await transaction.get(messages.limit(1))).empty);
+
     transaction.create(document.ref, {
       practiceId,
       kind,
       title: title ?? null,
       memberIds,
       staffIds: [context.userId],
-      channelRef: document.ref.collection('messages').path,
+      channelRef: messages.path,
       memberNames: buildMemberNames(patients),
       lastActivityAt: Timestamp.fromMillis(context.clock.getNow()),
     });

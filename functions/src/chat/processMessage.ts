@@ -1,17 +1,19 @@
 import {
   canOpenConversation,
   conversationSchema,
+  isHistoricalEvent,
   messageSchema,
   parseRecord,
   selectLastMessage,
   type Conversation,
   type Message,
 } from '@sorrel/domain';
-import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentReference, type DocumentSnapshot } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { notifyMembers } from '../notifications/notifyMembers';
+import { buildUnreadFields } from './buildUnreadFields';
 import { findConversation, getConversationReference } from './conversationDocuments';
-import { markMessageEventsRead } from './markMessageEventsRead';
+import { markMessageEventsRead } from './messageEvents';
 
 /** Bounds the reads per message when a whole history is imported at once. */
 const LATER_MESSAGE_LIMIT = 50;
@@ -33,38 +35,45 @@ function incrementUnreadCounts({ staffIds, unreadCounts }: Conversation, readerI
   );
 }
 
+/** The marker is the last write for a message, so it exists only when every other step has succeeded. */
+function getMarkerReference(context: ServerContext, conversationId: string, messageId: string): DocumentReference {
+  return getConversationReference(context, conversationId).collection('processedMessages').doc(messageId);
+}
+
 /**
  * Applies `message` to the conversation's derived fields, once. A staff member's reply, which may come from the
- * computer version, resets that member's unread count; `isSenderCountReset` reports it.
+ * computer version, resets that member's unread count. An imported old message increments no count.
  */
 function applyMessage(
   context: ServerContext,
   conversationId: string,
   message: Message,
   readerIds: string[],
-): Promise<{ isSenderCountReset: boolean }> {
-  const reference = getConversationReference(context, conversationId);
+): Promise<void> {
   return context.firestore.runTransaction(async (transaction) => {
+    const marker = await transaction.get(getMarkerReference(context, conversationId, message.id));
+    if (marker.exists) return;
     const conversation = await findConversation(transaction, context, conversationId);
-    const marker = await transaction.get(reference.collection('processedMessages').doc(message.id));
-    if (!conversation || marker.exists) return { isSenderCountReset: false };
+    if (!conversation) return;
 
     const lastMessage = selectLastMessage(conversation.lastMessage, message);
-    const unreadCounts = incrementUnreadCounts(conversation, readerIds);
-    const isSenderCountReset = lastMessage.id === message.id && Boolean(unreadCounts[message.senderId]);
-    if (isSenderCountReset) unreadCounts[message.senderId] = 0;
+    const unreadCounts = isHistoricalEvent(message.createdAt, context.clock.getNow())
+      ? { ...conversation.unreadCounts }
+      : incrementUnreadCounts(conversation, readerIds);
+    if (lastMessage.id === message.id && unreadCounts[message.senderId]) unreadCounts[message.senderId] = 0;
 
     transaction.create(marker.ref, {});
-    transaction.update(reference, {
+    transaction.update(getConversationReference(context, conversationId), {
+      ...buildUnreadFields(unreadCounts),
       lastMessage,
-      unreadCounts,
       lastActivityAt: Timestamp.fromMillis(lastMessage.createdAt),
     });
-    return { isSenderCountReset };
   });
 }
 
 export async function processMessage(context: ServerContext, conversationId: string, messageId: string): Promise<void> {
+  if ((await getMarkerReference(context, conversationId, messageId).get()).exists) return;
+
   const reference = getConversationReference(context, conversationId);
   const [conversationDocument, messageDocument] = await Promise.all([
     reference.get(),
@@ -88,7 +97,8 @@ export async function processMessage(context: ServerContext, conversationId: str
       isRecipient: (membership) =>
         canOpenConversation(membership, conversation) && !readerIds.includes(membership.userId),
     });
+  } else {
+    await markMessageEventsRead(context, conversationId, message.senderId, message.createdAt);
   }
-  const { isSenderCountReset } = await applyMessage(context, conversationId, message, readerIds);
-  if (isSenderCountReset) await markMessageEventsRead(context, conversationId, message.senderId);
+  await applyMessage(context, conversationId, message, readerIds);
 }

@@ -11,8 +11,10 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { Change } from 'firebase-functions/firestore';
 import { findMembership } from '../core/authorization';
 import type { ServerContext } from '../core/context';
+import { buildUnreadFields } from './buildUnreadFields';
 import { findConversation, getConversationReference } from './conversationDocuments';
 import { findPatients } from './conversationMembers';
+import { buildUnreadEventsQuery } from './messageEvents';
 
 async function listOwnerIds(context: ServerContext, practiceId: string): Promise<string[]> {
   const owners = await context.firestore
@@ -41,7 +43,13 @@ async function transferConversation(context: ServerContext, conversationId: stri
         conversation.unreadCounts[remainingIds.includes(staffId) ? staffId : userId] ?? 0,
       ]),
     );
-    transaction.update(getConversationReference(context, conversationId), { staffIds, unreadCounts });
+    const unreadEvents = await transaction.get(buildUnreadEventsQuery(context, conversationId, userId));
+
+    transaction.update(getConversationReference(context, conversationId), {
+      staffIds,
+      ...buildUnreadFields(unreadCounts),
+    });
+    for (const event of unreadEvents.docs) transaction.update(event.ref, { read: true });
   });
 }
 

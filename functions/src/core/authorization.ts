@@ -13,6 +13,7 @@ import {
 } from '@sorrel/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallContext, ServerContext } from './context';
+import { isValidId } from './isValidId';
 
 /** A missing record and a forbidden one both fail with `not_allowed`, so a response reveals no record's existence. */
 export function assertAllowed(condition: unknown): asserts condition {
@@ -26,6 +27,7 @@ export async function findMembership(
   practiceId: string,
   userId: string,
 ): Promise<Membership | null> {
+  if (!isValidId(practiceId)) return null;
   const reference = context.firestore.doc(`memberships/${buildMembershipId(practiceId, userId)}`);
   return parseRecord(membershipSchema, await transaction.get(reference));
 }
@@ -56,6 +58,7 @@ export async function findPatient(
   context: ServerContext,
   patientId: string,
 ): Promise<Patient | null> {
+  if (!isValidId(patientId)) return null;
   return parseRecord(patientSchema, await transaction.get(context.firestore.doc(`patients/${patientId}`)));
 }
 

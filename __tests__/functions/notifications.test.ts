@@ -55,9 +55,11 @@ async function writeMessage({ senderId = patientId, text = 'Hello', ageMs = 0 } 
   return () => processMessage(context, 'chat', id);
 }
 
-async function writeFormResponse({ ageMs = 0 } = {}) {
+async function writeFormResponse({ ageMs = 0, ...fields } = {}) {
   const submittedAt = Timestamp.fromMillis(Date.now() - ageMs);
-  const { id } = await firestore.collection('formResponses').add({ patientId, formTitle: 'Intake', submittedAt });
+  const { id } = await firestore
+    .collection('formResponses')
+    .add({ patientId, formTitle: 'Intake', submittedAt, ...fields });
   return () => notifyFormResponse(context, id);
 }
 
@@ -105,6 +107,7 @@ test.each([
   ['a synced calendar event', writeBooking, { source: 'calendar_sync' }],
   ['an imported booking that is already completed', writeBooking, { state: 'completed' }],
   ['a staff message', writeMessage, { senderId: 'owner' }],
+  ['a form response with an invalid patient id', writeFormResponse, { patientId: 'a/b' }],
 ])('%s raises no event', async (_description, writeDocument, fields) => {
   await writeAndDeliver(writeDocument, fields);
 
@@ -172,6 +175,32 @@ describe('processMessage', () => {
 
     expect((await readConversation()).unreadCounts).toMatchObject({ owner: 0, associate: 2 });
     expect(await listEvents('owner')).toMatchObject([{ read: true }]);
+  });
+
+  test("marks a sender's events read on the retry of a failed attempt", async () => {
+    await writeAndDeliver(writeMessage, { ageMs: DAY_MS });
+    const deliverTrigger = await writeMessage({ senderId: 'owner' });
+    jest.spyOn(firestore, 'batch').mockImplementationOnce(() => {
+      throw new Error('Firestore unavailable');
+    });
+
+    await expect(deliverTrigger()).rejects.toThrow('Firestore unavailable');
+    await deliverTrigger();
+
+    expect(await listEvents('owner')).toMatchObject([{ read: true }]);
+  });
+
+  test('leaves the event of a message newer than the reply unread', async () => {
+    await writeAndDeliver(writeMessage);
+    await writeAndDeliver(writeMessage, { senderId: 'owner', ageMs: DAY_MS });
+
+    expect(await listEvents('owner')).toMatchObject([{ read: false }]);
+  });
+
+  test('does not count an imported old message', async () => {
+    await writeAndDeliver(writeMessage, { ageMs: 30 * DAY_MS });
+
+    expect((await readConversation()).unreadCounts).toEqual({});
   });
 
   test('does not count a message for a member who has already answered it', async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@sorrel/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import { createFakePushGateway } from '../../dev/functions/createFakePushGateway';
 import { createFirestorePushGateway } from '../../functions/src/notifications/createFirestorePushGateway';
@@ -58,6 +59,19 @@ describe('the Firestore gateway', () => {
 
     const pushesByDevice = await Promise.all(tokens.map((token) => listDevicePushes(userId, token)));
     expect(pushesByDevice.map((pushes) => pushes.length)).toEqual([1, 1, 0]);
+  });
+
+  test('deletes a device that has not registered for 90 days, with its pushes', async () => {
+    const gateway = createFirestorePushGateway(firestore);
+    const userId = await registerDevice();
+    const device = firestore.doc(`users/${userId}/devices/phone`);
+    await gateway.send(userId, 'message', 'event-1');
+    await device.update({ registeredAt: Timestamp.fromMillis(Date.now() - 91 * DAY_MS) });
+
+    await gateway.send(userId, 'message', 'event-2');
+
+    expect((await device.get()).exists).toBe(false);
+    expect(await listDevicePushes(userId)).toEqual([]);
   });
 
   test('receives the pushes of the deployed booking and form triggers', async () => {

@@ -1,11 +1,12 @@
 import { formResponseSchema, hasPermission, isPatientInScope, parseRecord, patientSchema } from '@sorrel/domain';
 import type { ServerContext } from '../core/context';
+import { isValidId } from '../core/isValidId';
 import { notifyMembers } from './notifyMembers';
 
 export async function notifyFormResponse(context: ServerContext, responseId: string): Promise<void> {
   const sourcePath = `formResponses/${responseId}`;
   const response = parseRecord(formResponseSchema, await context.firestore.doc(sourcePath).get());
-  if (!response) return;
+  if (!response || !isValidId(response.patientId)) return;
   const patient = parseRecord(patientSchema, await context.firestore.doc(`patients/${response.patientId}`).get());
   if (!patient) return;
 

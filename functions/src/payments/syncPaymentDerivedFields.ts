@@ -1,7 +1,8 @@
-import { getPatientName, idField, parseRecord, paymentSchema, practiceSchema, type Payment } from '@sorrel/domain';
+import { getPatientName, parseRecord, paymentSchema, practiceSchema, type Payment } from '@sorrel/domain';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { findPatient } from '../core/authorization';
 import type { ServerContext } from '../core/context';
+import { isValidId } from '../core/isValidId';
 
 function updatePayment(context: ServerContext, paymentId: string): Promise<Payment | null> {
   return context.firestore.runTransaction(async (transaction) => {
@@ -9,9 +10,7 @@ function updatePayment(context: ServerContext, paymentId: string): Promise<Payme
     const payment = parseRecord(paymentSchema, document);
     if (!payment || !document.createTime) return null;
 
-    const patient = idField.isValidSync(payment.patientId)
-      ? await findPatient(transaction, context, payment.patientId)
-      : null;
+    const patient = await findPatient(transaction, context, payment.patientId);
     const patientName = patient?.practiceId === payment.practiceId ? getPatientName(patient) : payment.patientName;
     const effectiveAt = payment.paidAt ?? document.createTime.toMillis();
     if (patientName !== payment.patientName || effectiveAt !== payment.effectiveAt) {
@@ -31,5 +30,5 @@ async function addPracticeCurrency(context: ServerContext, { practiceId, currenc
 /** Updates the payment's `patientName` and `effectiveAt`, and its practice's `paymentCurrencies`. */
 export async function syncPaymentDerivedFields(context: ServerContext, paymentId: string): Promise<void> {
   const payment = await updatePayment(context, paymentId);
-  if (payment && idField.isValidSync(payment.practiceId)) await addPracticeCurrency(context, payment);
+  if (payment && isValidId(payment.practiceId)) await addPracticeCurrency(context, payment);
 }

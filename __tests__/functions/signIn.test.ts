@@ -88,6 +88,7 @@ describe('requestCode', () => {
   test.each([
     ['one code per 30 seconds', 1, 10_000, 'code_requested_too_soon', 20],
     ['five codes an hour', 5, MINUTE_MS, 'too_many_code_requests', 55 * 60],
+    ['five codes an hour, up to its last seconds,', 5, 718_000, 'too_many_code_requests', 10],
     ['ten codes a day', 10, HOUR_MS, 'too_many_code_requests', 14 * 3600],
   ])('allows %s and reports the exact delay', async (_, requestCount, intervalMs, reason, retryAfterSeconds) => {
     const { clock, requestCode, sendMail } = await createAccount();

@@ -7,6 +7,9 @@ interface SmtpSettings {
   sender: string;
 }
 
+/** Nodemailer's defaults exceed the app's 15-second request timeout. */
+const SMTP_TIMEOUTS_MS = { dnsTimeout: 3_000, connectionTimeout: 5_000, greetingTimeout: 5_000, socketTimeout: 8_000 };
+
 /** `getSettings` is called for each mail, because secrets are readable only while a function runs. */
 export function createSmtpMailer(getSettings: () => SmtpSettings): Mailer {
   return {
@@ -14,7 +17,7 @@ export function createSmtpMailer(getSettings: () => SmtpSettings): Mailer {
       // Loaded on demand to keep it out of every other function's cold start.
       const { createTransport } = await import('nodemailer');
       const { url, sender } = getSettings();
-      await createTransport(url).sendMail({ ...mail, from: sender });
+      await createTransport({ url, ...SMTP_TIMEOUTS_MS }).sendMail({ ...mail, from: sender });
     },
   };
 }

@@ -59,6 +59,16 @@ test('community access lasts until no membership grants it', async () => {
   await expectCommunityMember(owner, undefined);
 });
 
+test('a deleted membership leaves its display name in the practice', async () => {
+  const { owner, practiceId } = await createTestPractice();
+
+  await firestore.doc(`memberships/${owner.membershipId}`).delete();
+
+  await waitUntil(async () =>
+    expect((await readDocument(`practices/${practiceId}`)).formerMemberNames).toEqual({ [owner.id]: 'Irene Castro' }),
+  );
+});
+
 test('a duplicate delivery writes nothing', async () => {
   const { owner } = await createTestPractice();
   const references = [`memberships/${owner.membershipId}`, `communityMembers/${owner.id}`].map((path) =>

@@ -17,12 +17,16 @@ export function useMembers() {
   return useRemoteQuery(buildMembersQuery(usePractice().practice.id));
 }
 
-/** Returns a function from user id to display name. A former member gets a generic name. */
+/** Returns a function from user id to display name. An unknown user gets a generic name. */
 export function useMemberNames(): (userId: string | null) => string {
   const { t } = useTranslation();
   const members = useMembers().data;
+  const { formerMemberNames } = usePractice().practice;
   return useCallback(
-    (userId) => members?.find((member) => member.userId === userId)?.displayName || t('colleague'),
-    [members, t],
+    (userId) =>
+      members?.find((member) => member.userId === userId)?.displayName ||
+      (userId && formerMemberNames[userId]) ||
+      t('colleague'),
+    [formerMemberNames, members, t],
   );
 }

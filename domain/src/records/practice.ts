@@ -1,5 +1,5 @@
 import { object, type InferType } from 'yup';
-import { flagOrFalse, requiredText, textList, textOrEmpty } from './recordFields';
+import { defineMapField, flagOrFalse, requiredText, textList, textOrEmpty } from './recordFields';
 
 export const practiceSchema = object({
   id: requiredText,
@@ -10,5 +10,7 @@ export const practiceSchema = object({
   paymentsConnected: flagOrFalse,
   /** Derived: every currency that occurs in the practice's payments. */
   paymentCurrencies: textList,
+  /** Derived: display name by user id, for members whose membership was deleted. */
+  formerMemberNames: defineMapField<string>(),
 });
 export type Practice = InferType<typeof practiceSchema>;

@@ -7,7 +7,7 @@ export function createMembersFunctions(context: ServerContext) {
   return {
     syncMembership: onDocumentWritten({ document: 'memberships/{membershipId}', retry: true }, ({ data, params }) => {
       const previousMembership = data && parseRecord(membershipSchema, data.before);
-      return syncMembershipDerivedFields(context, params.membershipId, previousMembership?.userId);
+      return syncMembershipDerivedFields(context, params.membershipId, previousMembership);
     }),
 
     syncUserDisplayName: onDocumentWritten({ document: 'users/{userId}', retry: true }, async ({ data, params }) => {

@@ -1,6 +1,14 @@
-import { hasPermission, idField, membershipSchema, parseRecord, userSchema } from '@sorrel/domain';
-import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import {
+  hasPermission,
+  membershipSchema,
+  parseRecord,
+  practiceSchema,
+  userSchema,
+  type Membership,
+} from '@sorrel/domain';
+import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
+import { isValidId } from '../core/isValidId';
 
 /** A `communityMembers` document lists the user's memberships that grant `community`, and exists only while one does. */
 function updateCommunityMember(
@@ -17,20 +25,32 @@ function updateCommunityMember(
   else transaction.delete(communityMember.ref);
 }
 
+/** Reads and then writes, so call it after the last other read of `transaction`. */
+async function saveFormerMemberName(
+  transaction: Transaction,
+  practiceReference: DocumentReference,
+  userId: string,
+  displayName: string,
+): Promise<void> {
+  const practice = parseRecord(practiceSchema, await transaction.get(practiceReference));
+  if (!practice || !displayName || practice.formerMemberNames[userId] === displayName) return;
+  transaction.update(practiceReference, { [`formerMemberNames.${userId}`]: displayName });
+}
+
 /**
- * Updates the membership's `displayName` and its user's `communityMembers` document.
- * `previousUserId` identifies the user when the membership has been deleted or is malformed.
+ * Updates the membership's `displayName`, its user's `communityMembers` document and its practice's `formerMemberNames`.
+ * `previousMembership` identifies the user and the practice when the membership has been deleted or is malformed.
  */
 export async function syncMembershipDerivedFields(
   { firestore }: ServerContext,
   membershipId: string,
-  previousUserId?: string,
+  previousMembership?: Membership | null,
 ): Promise<void> {
   const reference = firestore.doc(`memberships/${membershipId}`);
   await firestore.runTransaction(async (transaction) => {
     const membership = parseRecord(membershipSchema, await transaction.get(reference));
-    const userId = membership?.userId ?? previousUserId;
-    if (!idField.isValidSync(userId)) return;
+    const userId = membership?.userId ?? previousMembership?.userId;
+    if (!userId || !isValidId(userId)) return;
 
     const [userDocument, communityMember] = await Promise.all([
       transaction.get(firestore.doc(`users/${userId}`)),
@@ -38,6 +58,10 @@ export async function syncMembershipDerivedFields(
     ]);
     const displayName = parseRecord(userSchema, userDocument)?.displayName ?? '';
     if (membership && membership.displayName !== displayName) transaction.update(reference, { displayName });
+    if (!membership && previousMembership && isValidId(previousMembership.practiceId)) {
+      const practiceReference = firestore.doc(`practices/${previousMembership.practiceId}`);
+      await saveFormerMemberName(transaction, practiceReference, userId, displayName || previousMembership.displayName);
+    }
 
     const grantsCommunity = membership !== null && hasPermission(membership, 'community');
     updateCommunityMember(transaction, communityMember, membershipId, grantsCommunity);

@@ -4,7 +4,6 @@ import type { CommunityErrorReason } from './community';
 import type { ConsultationsErrorReason } from './consultations';
 import type { MediaErrorReason } from './media';
 import type { PatientsErrorReason } from './patients';
-import type { ReportsErrorReason } from './reports';
 import type { ScheduleErrorReason } from './schedule';
 import type { SignInErrorReason } from './signIn';
 
@@ -35,8 +34,7 @@ export type ErrorReason =
   | MediaErrorReason
   | ConsultationsErrorReason
   | ChatErrorReason
-  | CommunityErrorReason
-  | ReportsErrorReason;
+  | CommunityErrorReason;
 
 /** JSON values that accompany a reason, such as the start and end of a conflicting appointment. */
 export type ErrorDetails = Record<string, unknown>;

@@ -20,5 +20,3 @@ export interface ReportsCallables {
   createPlanPdf(request: PlanPdfRequest): PdfFile;
   createProgressPdf(request: ProgressPdfRequest): PdfFile;
 }
-
-export type ReportsErrorReason = never;

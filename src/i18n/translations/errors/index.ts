@@ -6,7 +6,6 @@ import { communityErrors } from './community';
 import { consultationsErrors } from './consultations';
 import { mediaErrors } from './media';
 import { patientsErrors } from './patients';
-import { reportsErrors } from './reports';
 import { scheduleErrors } from './schedule';
 import { signInErrors } from './signIn';
 
@@ -21,7 +20,6 @@ function mergeErrors(language: Language): Record<ErrorReason, string> {
     ...consultationsErrors[language],
     ...chatErrors[language],
     ...communityErrors[language],
-    ...reportsErrors[language],
   };
 }
 

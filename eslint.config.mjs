@@ -18,6 +18,51 @@ const TEXT_ATTRIBUTES = [
   'error',
 ];
 
+const HERMES_MESSAGE = 'It may be missing from Hermes on Android or iOS.';
+
+const UNSUPPORTED_GLOBALS = [
+  'Atomics',
+  'BroadcastChannel',
+  'Buffer',
+  'crypto',
+  'document',
+  'FinalizationRegistry',
+  'indexedDB',
+  'Iterator',
+  'localStorage',
+  'location',
+  'MessageChannel',
+  'ReadableStream',
+  'sessionStorage',
+  'SharedArrayBuffer',
+  'structuredClone',
+  'TextDecoder',
+  'WebAssembly',
+];
+
+const UNSUPPORTED_STATIC_METHODS = {
+  AbortSignal: ['abort', 'any', 'timeout'],
+  Array: ['fromAsync'],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try', 'withResolvers'],
+  RegExp: ['escape'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+  URL: ['canParse', 'parse'],
+};
+
+const UNSUPPORTED_METHODS = ['formatRange', 'isWellFormed', 'throwIfAborted', 'toSorted', 'toWellFormed'];
+
+/** The native ones, and those that src/platform/native/polyfills.ts loads. */
+const SUPPORTED_INTL_PROPERTIES = [
+  'Collator',
+  'DateTimeFormat',
+  'getCanonicalLocales',
+  'Locale',
+  'NumberFormat',
+  'PluralRules',
+];
+
 export default defineConfig(
   globalIgnores(['android', 'ios', 'vendor', '**/build']),
   javascript.configs.recommended,
@@ -49,13 +94,40 @@ export default defineConfig(
         'error',
         {
           selector:
-            ':matches(Property[key.name=/^(title|message|description|.*[lL]abel)$/], CallExpression[callee.name="showSnackbar"]) > Literal[value=/[a-zA-Z]/]',
+            ':matches(Property[key.name=/^(title|message|description|.*[lL]abel)$/], CallExpression[callee.name="showSnackbar"]) > Literal[value=/^[A-Z]|[a-z] /]',
           message: 'Take user-facing text from src/i18n/translations.',
         },
       ],
       'i18next/no-literal-string': [
         'error',
-        { mode: 'jsx-only', 'jsx-attributes': { include: TEXT_ATTRIBUTES }, callees: { exclude: ['.*'] } },
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': { include: TEXT_ATTRIBUTES },
+          'object-properties': { exclude: ['returnKeyType', 'submitBehavior'] },
+          callees: { exclude: ['.*'] },
+          // A string with no letter, or a snake_case error reason, needs no translation.
+          words: { exclude: [/^\P{L}+$/u, /^[a-z]+(_[a-z]+)+$/] },
+        },
+      ],
+    },
+  },
+  {
+    // Tests run on Node and the preview in a browser, so neither detects a feature that is missing on a phone.
+    files: ['index.js', '*.tsx', '{src,domain/src}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        { globals: UNSUPPORTED_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })), checkGlobalObject: true },
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { object: 'Intl', allowProperties: SUPPORTED_INTL_PROPERTIES },
+          ...Object.entries(UNSUPPORTED_STATIC_METHODS).flatMap(([object, properties]) =>
+            properties.map((property) => ({ object, property })),
+          ),
+          ...UNSUPPORTED_METHODS.map((property) => ({ property })),
+        ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),
       ],
     },
   },

@@ -1,10 +1,12 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
+import { getCalendarDate, getDayRange, HOUR_MS, type Instant } from '@sorrel/domain';
 import { chromium } from 'playwright-core';
 import which from 'which';
-import { connectAdmin } from '../backend/connectAdmin';
+import { connectAdmin, type AdminConnection } from '../backend/connectAdmin';
 import { BUILD_DIRECTORY } from '../backend/paths';
 import type { EmulatorPorts } from '../emulatorSettings';
+import { MAIN_PRACTICE } from '../seed/seedPractices';
 import { runTour } from './runTour';
 import type { Tour } from './Tour';
 import { VARIANTS } from './variants';
@@ -17,6 +19,13 @@ export interface ScreenshotSelection {
 
 const TOUR_DIRECTORY = path.join(__dirname, 'tours');
 
+/** Returns 23:00 on the seed date, so that a run that passes midnight still shows the seeded day as today. */
+async function getLatestStartTime({ firestore }: AdminConnection): Promise<Instant> {
+  const appointment = await firestore.doc('appointments/today-lucia-fernandez').get();
+  const seedDate = getCalendarDate(appointment.get('start').toMillis(), MAIN_PRACTICE.timezone);
+  return getDayRange(seedDate, MAIN_PRACTICE.timezone).end - HOUR_MS;
+}
+
 /** Saves the selected tours' screenshots under build/screenshots/{variant}. Returns the number of failed runs. */
 export async function captureScreenshots(
   previewUrl: string,
@@ -24,6 +33,7 @@ export async function captureScreenshots(
   selection: ScreenshotSelection,
 ): Promise<number> {
   const admin = connectAdmin(ports);
+  const latestStartTime = await getLatestStartTime(admin);
   const allTourNames = (await readdir(TOUR_DIRECTORY)).map((fileName) => path.parse(fileName).name);
   const browser = await chromium.launch({
     executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
@@ -41,7 +51,7 @@ export async function captureScreenshots(
     for (const tourName of selection.tourNames.length > 0 ? selection.tourNames : allTourNames) {
       try {
         const { tour }: { tour: Tour } = await import(path.join(TOUR_DIRECTORY, `${tourName}.ts`));
-        await runTour(tourName, tour, { browser, admin, previewUrl, ports, variant, outputDirectory });
+        await runTour(tourName, tour, { browser, admin, previewUrl, ports, variant, outputDirectory, latestStartTime });
         console.log(`ok ${variantName}/${tourName}`);
       } catch (error) {
         failureCount += 1;

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import type { Instant } from '@sorrel/domain';
 import type { Browser, Page } from 'playwright-core';
 import { createI18n } from '../../src/i18n/createI18n';
 import type { AdminConnection } from '../backend/connectAdmin';
@@ -15,6 +16,8 @@ export interface TourSettings {
   ports: EmulatorPorts;
   variant: Variant;
   outputDirectory: string;
+  /** A tour that starts later has its page's clock set back to this instant. */
+  latestStartTime: Instant;
 }
 
 const ANIMATION_DURATION_MS = 500;
@@ -33,6 +36,11 @@ function createTourContext(page: Page, { admin, variant, outputDirectory }: Tour
       await page.screenshot({ path: path.join(outputDirectory, `${name}.png`) });
     },
   };
+}
+
+/** `page.clock` would also replace `requestAnimationFrame`, which makes a tap on a newly mounted row unreliable. */
+async function offsetClock(page: Page, offsetMs: number): Promise<void> {
+  await page.addInitScript(`{ const getSystemTime = Date.now; Date.now = () => getSystemTime() + ${offsetMs}; }`);
 }
 
 /** Runs `tour` in a new browser profile. Rejects when a step fails or the page logs an error while online. */
@@ -54,6 +62,7 @@ export async function runTour(name: string, tour: Tour, settings: TourSettings):
   try {
     const devToolsSession = await page.context().newCDPSession(page);
     await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await offsetClock(page, Math.min(0, settings.latestStartTime - Date.now()));
     const url = new URL(settings.previewUrl);
     url.searchParams.set('ports', JSON.stringify(settings.ports));
     url.searchParams.set('appearance', appearance);

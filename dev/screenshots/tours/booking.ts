@@ -1,8 +1,11 @@
+import { openPatientSegment } from '../openPatientSegment';
 import type { Tour } from '../Tour';
 
 export const tour: Tour = {
   login: 'owner',
-  async run({ page, t, pressControl, fillField, waitForText, saveScreenshot }) {
+  async run(context) {
+    const { page, t, pressControl, fillField, waitForText, saveScreenshot } = context;
+
     async function pickDateTime(label: string, value: string) {
       await pressControl(`${label}, `);
       await fillField(label, value);
@@ -16,9 +19,8 @@ export const tour: Tour = {
     await saveScreenshot('booking-empty');
     await pressControl(t('common:actions.back'));
 
-    await pressControl('Lucía Fernández');
-    await pressControl(t('appointment:actions.openFile'));
-    await pressControl(t('patientFile:segments.visits'), 'tab');
+    // This patient has a past and an upcoming visit at any time of day.
+    await openPatientSegment(context, 'Chloé Bélanger', 'visits');
     await waitForText(t('appointment:visits.upcoming'));
     await saveScreenshot('booking-visits');
 

@@ -4,7 +4,7 @@ const MAX_SCROLL_COUNT = 200;
 
 export const tour: Tour = {
   login: 'owner',
-  async run({ page, t, pressControl, fillField, waitForText, saveScreenshot }) {
+  async run({ page, admin, t, pressControl, fillField, waitForText, saveScreenshot }) {
     const searchPatients = (text: string) => fillField(t('patients:search.label'), text);
 
     await pressControl(t('common:tabs.Patients'), 'tab');
@@ -32,11 +32,14 @@ export const tour: Tour = {
     await waitForText(t('errors:birth_date_incomplete'));
     await saveScreenshot('patients-form-errors');
 
+    // Seeded birth dates are relative to the seed date.
+    const existingPatient = await admin.firestore.doc('patients/carmen-ibanez').get();
+    const [year, month, day] = existingPatient.get('birthDate').split('-');
     await page.getByRole('textbox', { name: t('patients:form.firstName'), exact: true }).fill('Carmen');
     await fillField(t('patients:form.lastName'), 'Ibanez');
-    await fillField(t('patients:form.dateParts.day'), '14');
-    await fillField(t('patients:form.dateParts.month'), '06');
-    await fillField(t('patients:form.dateParts.year'), '1946');
+    await fillField(t('patients:form.dateParts.day'), day);
+    await fillField(t('patients:form.dateParts.month'), month);
+    await fillField(t('patients:form.dateParts.year'), year);
     await pressControl(t('patients:sexes.female'), 'radio');
     await saveScreenshot('patients-form');
 

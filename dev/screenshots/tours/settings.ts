@@ -40,7 +40,7 @@ export const tour: Tour = {
     await saveScreenshot('settings-profile-offline');
 
     await page.evaluate(`fakeDevice.lifecycle.setState('background')`);
-    await page.clock.setSystemTime(Date.now() + HOUR_MS);
+    await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + HOUR_MS);
     await page.evaluate(`fakeDevice.lifecycle.setState('active')`);
     await waitForText(t('appLock:failed'));
     await saveScreenshot('settings-app-lock');

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { getWeekStart } from '@sorrel/domain';
 import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type FlatList } from 'react-native';
+import { useWindowDimensions, View, type FlatList } from 'react-native';
 import { usePermission } from '../../auth/PracticeContext';
 import { ActionButton } from '../../components/ActionButton';
 import { AppointmentCard } from '../../components/appointments/AppointmentCard';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState, IsEmptyStateCompactContext } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
@@ -19,10 +19,12 @@ import type { AgendaRow } from './agendaRows';
 import { AgendaToolbar } from './AgendaToolbar';
 import { DateStrip } from './DateStrip';
 import { DayHeading } from './DayHeading';
-import { EmptyPeriod } from './EmptyPeriod';
 import { useStyles } from './styles';
 import { useAgendaData } from './useAgendaData';
 import { useAgendaSelection } from './useAgendaSelection';
+
+/** Below this window height, at the normal text size, the floating buttons would cover part of a full `EmptyState`. */
+const MIN_TALL_WINDOW_HEIGHT = 760;
 
 export function AgendaScreen() {
   const { t } = useTranslation(['agenda', 'common']);
@@ -42,6 +44,8 @@ export function AgendaScreen() {
   }, [date, period, isPendingFilterOn]);
 
   const isTodayListed = period === 'day' ? date === today : getWeekStart(date) === getWeekStart(today);
+  const { height, fontScale } = useWindowDimensions();
+  const isWindowTall = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
   const openBooking = () => navigation.navigate('Booking', { date, providerUserId });
   const emptyState = isPendingFilterOn ? (
     <EmptyState
@@ -50,7 +54,11 @@ export function AgendaScreen() {
       action={{ label: t('showAll'), onPress: selection.togglePendingFilter }}
     />
   ) : (
-    <EmptyPeriod period={period} onBook={canBook ? openBooking : undefined} />
+    <EmptyState
+      icon="calendar-blank-outline"
+      title={t(`empty.${period}`)}
+      action={canBook && isWindowTall ? { label: t('book'), onPress: openBooking } : undefined}
+    />
   );
 
   function renderRow({ item: row }: { item: AgendaRow }) {
@@ -78,14 +86,16 @@ export function AgendaScreen() {
         onSelectDate={selection.showDay}
         onChangeWeek={selection.changeWeek}
       />
-      <QueryList
-        ref={listRef}
-        query={listQuery}
-        renderItem={renderRow}
-        ListHeaderComponent={<AgendaListHeader selection={selection} pendingCount={pendingCount} />}
-        emptyState={emptyState}
-        hasActionButton
-      />
+      <IsEmptyStateCompactContext value={!isWindowTall}>
+        <QueryList
+          ref={listRef}
+          query={listQuery}
+          renderItem={renderRow}
+          ListHeaderComponent={<AgendaListHeader selection={selection} pendingCount={pendingCount} />}
+          emptyState={emptyState}
+          hasActionButton
+        />
+      </IsEmptyStateCompactContext>
       {!isTodayListed && !isPendingFilterOn && (
         <View style={[styles.todayButton, { bottom: bottomInset }]}>
           <Button

@@ -46,7 +46,7 @@ export function SwipeCalendar({ date, onSelectDate, onChangePage, style, ...cale
       translateX.set(withTiming(0));
     },
   });
-  const handleDayPress = useCallback(({ dateString }: DateData) => onSelectDate(dateString), [onSelectDate]);
+  const selectDay = useCallback(({ dateString }: DateData) => onSelectDate(dateString), [onSelectDate]);
 
   return (
     <PressableContext value={GesturePressable}>
@@ -60,7 +60,7 @@ export function SwipeCalendar({ date, onSelectDate, onChangePage, style, ...cale
             disableMonthChange
             customHeader={EmptyHeader}
             theme={CALENDAR_THEME}
-            onDayPress={handleDayPress}
+            onDayPress={selectDay}
             {...calendarProps}
           />
         </Animated.View>

@@ -49,7 +49,6 @@ export const useStyles = createThemedStyles((colors) => ({
   selectedMonthDay: { borderWidth: 1, borderColor: colors.primary, backgroundColor: getTint(colors.primary) },
 
   listHeader: { gap: 6 },
-  emptyTitle: { paddingVertical: 12, textAlign: 'center' },
   dayHeading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -31,13 +31,14 @@ export function Notice({
 }: NoticeProps) {
   const { colors } = useTheme();
   const Container = onPress ? Touchable : View;
+  const backgroundColor = tone === 'textSecondary' ? colors.control : getTint(colors[tone]);
   const buttonLabel = [title, message, count].filter((part) => part !== undefined).join(', ');
 
   return (
     <Container
       aria-label={onPress && buttonLabel}
       onPress={onPress}
-      style={[styles.notice, { backgroundColor: getTint(colors[tone]) }]}
+      style={[styles.notice, Boolean(children) && styles.noticeWithChildren, { backgroundColor }]}
     >
       <Icon name={icon} color={tone} />
       <View style={styles.content}>
@@ -73,5 +74,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: RADIUS.card,
   },
+  noticeWithChildren: { alignItems: 'flex-start', paddingVertical: 12 },
   content: { flex: 1, gap: 4 },
 });

@@ -38,7 +38,7 @@ export function TitleBar({ title, subtitle, accessory }: TitleBarProps) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 52, paddingHorizontal: 10 },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: 4 },
   text: { textAlign: 'center' },
   accessory: { flexDirection: 'row', minWidth: MIN_TARGET_SIZE },
 });

@@ -33,5 +33,5 @@ export function NotificationPermissionPrompt() {
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start', marginTop: 4 },
+  button: { alignSelf: 'flex-start', marginTop: 4, paddingHorizontal: 16 },
 });

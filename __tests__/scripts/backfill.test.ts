@@ -84,11 +84,22 @@ test('processes a collection page by page', async () => {
 });
 
 test('reports a failed document and still processes the later ones', async () => {
-  await resetDocuments({ ...DOCUMENTS, 'payments/malformed': { ...PAYMENT, patientId: 'a/b' } });
+  await resetDocuments({ 'payments/first': PAYMENT, 'payments/second': PAYMENT });
+  jest.spyOn(connection.firestore, 'runTransaction').mockRejectedValueOnce(new Error('Firestore unavailable'));
   const logProgress = jest.fn();
 
   await expect(backfillDerivedFields(connection, logProgress, 1)).rejects.toThrow('Failed document count: 1');
 
-  expect(logProgress).toHaveBeenCalledWith(expect.stringContaining('payments/malformed failed'));
-  expect(await readDocument('payments/payment')).toMatchObject({ patientName });
+  expect(logProgress).toHaveBeenCalledWith(expect.stringContaining('payments/first failed'));
+  expect(await readDocument('payments/second')).toMatchObject({ effectiveAt: now });
+});
+
+test('does not fail on a patient id that is not a path segment', async () => {
+  await resetDocuments({
+    'appointments/booking': { ...DOCUMENTS['appointments/booking'], patientId: 'a/b' },
+    'payments/payment': { ...PAYMENT, patientId: 'a/b' },
+    'conversations/direct': { ...DOCUMENTS['conversations/direct'], memberIds: ['a/b'] },
+  });
+
+  await expect(backfillDerivedFields(connection, jest.fn())).resolves.toBeUndefined();
 });

@@ -53,15 +53,8 @@ const UNSUPPORTED_STATIC_METHODS = {
 
 const UNSUPPORTED_METHODS = ['formatRange', 'isWellFormed', 'throwIfAborted', 'toSorted', 'toWellFormed'];
 
-/** The native ones, and those that src/platform/native/polyfills.ts loads. */
-const SUPPORTED_INTL_PROPERTIES = [
-  'Collator',
-  'DateTimeFormat',
-  'getCanonicalLocales',
-  'Locale',
-  'NumberFormat',
-  'PluralRules',
-];
+/** `DateTimeFormat` is excluded: its polyfill has only English data, so it formats every locale as English. */
+const SUPPORTED_INTL_PROPERTIES = ['Collator', 'getCanonicalLocales', 'Locale', 'NumberFormat', 'PluralRules'];
 
 export default defineConfig(
   globalIgnores(['android', 'ios', 'vendor', '**/build']),

@@ -17,7 +17,7 @@ export function useRecentConversations() {
   return useRemoteQuery(query, { isEnabled: usePermission('chat') });
 }
 
-/** The first page is the tab badge's: it is live from launch, so it is current even if this list first opens offline. */
+/** The tab bar keeps the first page live from launch, so it is current even if this list first opens offline. */
 export function useConversations(): PagedQueryState<Conversation> {
   const { membership } = usePractice();
   const { data: firstPage, refetch: refetchFirstPage } = useRecentConversations();

@@ -9,7 +9,7 @@ import { useRemoteQuery } from './useRemoteQuery';
 const NO_EVENTS: NotificationEvent[] = [];
 
 /** Returns up to 100 unread events, from all of the user's practices. */
-export function useUnreadEvents(): NotificationEvent[] {
+function useUnreadEvents(): NotificationEvent[] {
   return useRemoteQuery(buildUnreadEventsQuery(useSession().userId)).data?.rows ?? NO_EVENTS;
 }
 

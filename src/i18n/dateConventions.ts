@@ -43,9 +43,12 @@ const PORTUGUESE_PATTERNS = { ...SPANISH_PATTERNS, weekdayDate: 'EEEEEE, d MMM y
 
 const MONTH_FIRST_LANGUAGE_TAGS = ['en', 'en-US', 'en-CA', 'en-PH'];
 
+export function isMonthFirst(languageTag: string): boolean {
+  return MONTH_FIRST_LANGUAGE_TAGS.includes(languageTag);
+}
+
 export function getDateConventions(languageTag: string): DateConventions {
   if (languageTag.startsWith('es')) return { locale: es, patterns: SPANISH_PATTERNS };
   if (languageTag.startsWith('pt')) return { locale: ptBR, patterns: PORTUGUESE_PATTERNS };
-  const isMonthFirst = MONTH_FIRST_LANGUAGE_TAGS.includes(languageTag);
-  return { locale: enUS, patterns: isMonthFirst ? MONTH_FIRST_PATTERNS : DAY_FIRST_PATTERNS };
+  return { locale: enUS, patterns: isMonthFirst(languageTag) ? MONTH_FIRST_PATTERNS : DAY_FIRST_PATTERNS };
 }

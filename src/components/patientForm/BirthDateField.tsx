@@ -4,6 +4,7 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useToday } from '../../hooks/time';
+import { isMonthFirst } from '../../i18n/dateConventions';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { useErrorTranslator } from '../../i18n/useErrorTranslator';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -17,8 +18,7 @@ type BirthDateFieldProps = Pick<UseFormReturn<PatientFormValues>, 'control' | 'g
 
 /** Puts the month first in the regions that write it first. */
 function listDateParts(languageTag: string): [DatePart, DatePart, DatePart] {
-  const [firstPart] = new Intl.DateTimeFormat(languageTag, { timeZone: 'UTC' }).formatToParts(0);
-  return firstPart?.type === 'month' ? ['month', 'day', 'year'] : ['day', 'month', 'year'];
+  return isMonthFirst(languageTag) ? ['month', 'day', 'year'] : ['day', 'month', 'year'];
 }
 
 /** Three number inputs. The focus advances as each one fills, and a valid date is repeated below with the age. */

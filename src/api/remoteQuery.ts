@@ -6,6 +6,7 @@ import {
   limit,
   onSnapshot,
   query,
+  snapshotEqual,
   type Firestore,
   type Query,
   type QuerySnapshot,
@@ -80,14 +81,24 @@ function defineSnapshotQuery<Data>(
   buildQuery: (firestore: Firestore) => Query,
   parseSnapshot: (snapshot: QuerySnapshot) => Data,
 ): RemoteQuery<Data> {
+  let lastResult: { snapshot: QuerySnapshot; data: Data } | undefined;
+
+  /** `fetch` and `subscribe` share one server target, so both receive its first snapshot. */
+  function parseSnapshotOnce(snapshot: QuerySnapshot): Data {
+    if (!lastResult || !snapshotEqual(lastResult.snapshot, snapshot)) {
+      lastResult = { snapshot, data: parseSnapshot(snapshot) };
+    }
+    return lastResult.data;
+  }
+
   return {
     key,
-    fetch: ({ firestore }) => runRequest(async () => parseSnapshot(await getDocsFromServer(buildQuery(firestore)))),
+    fetch: ({ firestore }) => runRequest(async () => parseSnapshotOnce(await getDocsFromServer(buildQuery(firestore)))),
     subscribe: ({ firestore }, onData, onError) =>
       onSnapshot(
         buildQuery(firestore),
         LISTEN_OPTIONS,
-        createServerObserver<QuerySnapshot>((snapshot) => onData(parseSnapshot(snapshot)), onError),
+        createServerObserver<QuerySnapshot>((snapshot) => onData(parseSnapshotOnce(snapshot)), onError),
       ),
   };
 }

@@ -91,6 +91,8 @@ export function useUpcomingVisits(patientId: string) {
   const todayStart = useTodayStart();
   return usePagedQuery((rowLimit) => buildUpcomingVisitsQuery(membership, patientId, todayStart, rowLimit), {
     isEnabled: usePermission('schedule.view'),
+    // The patient file's header reads this before the selected segment mounts.
+    isLowPriority: true,
   });
 }
 

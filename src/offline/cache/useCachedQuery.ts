@@ -3,6 +3,7 @@ import { hashKey, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import type { RemoteQuery, RemoteQueryKey } from '../../api/remoteQuery';
 import type { RemoteCache } from './RemoteCache';
+import { scheduleListener } from './scheduleListener';
 
 export interface QueryState<Data> {
   /** Undefined until the cache or the server supplies a result. A network failure never clears it. */
@@ -14,6 +15,8 @@ export interface QueryState<Data> {
 export interface QuerySettings {
   /** False makes no request, for example when the membership lacks the permission. */
   isEnabled?: boolean;
+  /** True sends the request after those for the screen's main content. */
+  isLowPriority?: boolean;
 }
 
 function hashWithoutScope(key: RemoteQueryKey): string {
@@ -24,7 +27,7 @@ function hashWithoutScope(key: RemoteQueryKey): string {
 export function useCachedQuery<Data>(
   cache: RemoteCache,
   query: RemoteQuery<Data>,
-  { isEnabled = true }: QuerySettings = {},
+  { isEnabled = true, isLowPriority = false }: QuerySettings = {},
 ): QueryState<Data> {
   const {
     data,
@@ -46,7 +49,9 @@ export function useCachedQuery<Data>(
   );
   const [refetchCount, setRefetchCount] = useState(0);
 
-  const startListener = useEffectEvent(() => cache.subscribe(query));
+  const startListener = useEffectEvent(() =>
+    scheduleListener(() => cache.subscribe(query), data === undefined && !isLowPriority),
+  );
   const keyHash = hashKey([query.key]);
   // An error ends a Firestore listener, so each refetch also restarts it.
   useEffect(() => (isEnabled ? startListener() : undefined), [cache, keyHash, query.rowLimit, isEnabled, refetchCount]);

@@ -25,6 +25,7 @@ import {
   PATIENT_KEY,
 } from '../api/patientFile';
 import { buildPatientListQuery } from '../api/patients';
+import { buildPatientPaymentsQuery } from '../api/payments';
 import type { Page, RemoteQuery } from '../api/remoteQuery';
 import { usePractice } from '../auth/PracticeContext';
 import { useClockValue, useToday } from './time';
@@ -43,13 +44,16 @@ function listFileQueries(
   membership: Membership,
   todayStart: Instant,
 ): RemoteQuery<unknown>[] {
-  const visitQueries = [
+  const nonClinicalQueries = [
     buildUpcomingVisitsQuery(membership, patientId, todayStart, PAGE_SIZE),
     buildPastVisitsQuery(membership, patientId, todayStart, PAGE_SIZE),
+    ...(hasPermission(membership, 'payments.view')
+      ? [buildPatientPaymentsQuery(membership.practiceId, patientId, PAGE_SIZE)]
+      : []),
   ];
-  if (!hasPermission(membership, 'clinical.view')) return visitQueries;
+  if (!hasPermission(membership, 'clinical.view')) return nonClinicalQueries;
   return [
-    ...visitQueries,
+    ...nonClinicalQueries,
     buildHistoryQuery(patientId),
     buildMeasurementsQuery(patientId),
     buildTestResultsQuery(patientId, PAGE_SIZE),

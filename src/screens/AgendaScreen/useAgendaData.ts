@@ -1,5 +1,5 @@
 import { listWeekDays } from '@sorrel/domain';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { usePractice } from '../../auth/PracticeContext';
 import { usePendingAppointments, useWeekAppointments } from '../../hooks/appointments';
 import { usePatientFilePrefetch } from '../../hooks/usePatientFilePrefetch';
@@ -12,7 +12,9 @@ export function useAgendaData({ date, period, providerUserId, isPendingFilterOn 
   const weekQuery = useWeekAppointments(date);
   const pendingQuery = usePendingAppointments(weekQuery.data);
 
-  const isAgendaPainted = weekQuery.data !== undefined;
+  // Stays true while another week loads, so that the prefetch keeps its listener on the current week.
+  const [isAgendaPainted, setIsAgendaPainted] = useState(false);
+  if (!isAgendaPainted && weekQuery.data) setIsAgendaPainted(true);
   usePatientFilePrefetch(isAgendaPainted);
 
   const appointmentsByDate = useMemo(() => {

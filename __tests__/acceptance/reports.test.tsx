@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
-import { createDocument, listDocuments } from '../support/admin';
+import { createDocument, firestore, listDocuments } from '../support/admin';
 import { createSyncedPractice } from '../support/createSyncedPractice';
 import { extractPdfPages } from '../support/extractPdfPages';
 import { renderPatientFile } from '../support/patientScreens';
@@ -91,6 +91,34 @@ test('creates a PDF that was requested offline on reconnecting', async () => {
   app.setOnline(true);
 
   expect(await screen.findByLabelText('PDF preview')).toBeOnTheScreen();
+});
+
+test('reopens the PDF of an unchanged plan offline', async () => {
+  const app = await renderOpenPlan();
+  await pressButton('PDF');
+  await screen.findByLabelText('PDF preview');
+  await pressButton('Back');
+  await waitFor(() => expect(app.device.files.entries.size).toBe(0));
+  app.setOnline(false);
+
+  await pressButton('PDF');
+
+  expect(await screen.findByLabelText('PDF preview')).toBeOnTheScreen();
+});
+
+test('creates a new PDF after the plan changes', async () => {
+  const app = await renderOpenPlan();
+  await pressButton('PDF');
+  await screen.findByLabelText('PDF preview');
+  await pressButton('Back');
+  const [plan] = await listDocuments('plans', { patientId });
+  await firestore.doc(`plans/${plan.id}`).update({ content: 'Salt ≤ 3 g' });
+  await screen.findByText('Salt ≤ 3 g');
+
+  await pressButton('PDF');
+  await pressButton('Share');
+
+  expect(extractFirstPageText(app.device.sharing.sharedFiles[0].bytes)).toContain('Salt ≤ 3 g');
 });
 
 test('keeps the preview open and shows the reason when the chat cannot be started', async () => {

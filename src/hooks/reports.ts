@@ -1,8 +1,10 @@
 import { getPatientName, type AppError, type Patient, type PdfFile } from '@sorrel/domain';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { hashKey, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { v4 as createUuid } from 'uuid';
-import { callFunction } from '../api/callFunction';
+import { NIL as NIL_UUID, v4 as createUuid, v5 as createNameUuid } from 'uuid';
+import { buildMeasurementsQuery, buildPlanQuery } from '../api/patientFile';
+import { buildReportQuery } from '../api/reports';
+import { usePractice } from '../auth/PracticeContext';
 import { useSession } from '../auth/SessionProvider';
 import { buildReportDirectory, buildUploadName } from '../constants/localFileNames';
 import { useDependencies } from '../dependencies/DependenciesContext';
@@ -10,26 +12,46 @@ import { useLocale } from '../i18n/LocaleProvider';
 import type { QueryState } from '../offline/cache/useCachedQuery';
 import { useDirectConversation } from './chat';
 import type { LocalFile } from './files';
+import { usePatient } from './patientFile';
+import { useToday } from './time';
+import { useCache } from './useCache';
 import { useMessageSender } from './useMessageSender';
+import { useRemoteQuery } from './useRemoteQuery';
 
 export type Report = PdfFile & Pick<LocalFile, 'localName' | 'uri'>;
 
+/** Returns a function that fetches the PDF, or reuses the one in memory if no record that it displays has changed. */
+function usePdfFetcher(patientId: string, planId: string | undefined): () => Promise<PdfFile> {
+  const cache = useCache();
+  const { language } = useLocale();
+  const sources = [
+    useRemoteQuery<unknown>(planId ? buildPlanQuery(patientId, planId) : buildMeasurementsQuery(patientId)).data,
+    usePatient(patientId).data,
+    usePractice().practice,
+    useToday(),
+  ];
+
+  return function fetchPdf() {
+    const maxAgeMs = sources.includes(undefined) ? 0 : Infinity;
+    const sourceHash = createNameUuid(hashKey(sources), NIL_UUID);
+    return cache.fetchQuery(buildReportQuery({ patientId, planId, language, sourceHash }), maxAgeMs);
+  };
+}
+
 /**
- * Creates the PDF of `planId`, or otherwise the patient's progress report, in the app's language.
- * Each mount creates a new one, and its local file is deleted on unmount.
+ * Returns the PDF of `planId`, or otherwise the patient's progress report, in the app's language.
+ * Its local file is deleted on unmount.
  */
 export function useReport(patientId: string, planId: string | undefined): QueryState<Report> {
-  const { backend, device } = useDependencies();
+  const { device } = useDependencies();
   const { userId } = useSession();
-  const { language } = useLocale();
+  const fetchPdf = usePdfFetcher(patientId, planId);
   const [localName] = useState(() => `${buildReportDirectory(userId)}/${createUuid()}`);
 
   const { data, error, refetch } = useQuery<Report, AppError>({
     queryKey: [{ name: 'report', patientId, localName }],
     async queryFn({ signal }) {
-      const pdfFile = await (planId
-        ? callFunction(backend, 'createPlanPdf', { planId, language })
-        : callFunction(backend, 'createProgressPdf', { patientId, language }));
+      const pdfFile = await fetchPdf();
       if (signal.aborted) throw new Error('The report was closed before its PDF arrived');
       await device.files.writeBase64(localName, pdfFile.base64);
       return { ...pdfFile, localName, uri: device.files.getUri(localName) };

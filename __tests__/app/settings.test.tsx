@@ -124,6 +124,13 @@ describe('notifications', () => {
     expect(await findSwitch('Appointment requests')).toBeChecked();
   });
 
+  test('omits the toggle of a kind that the user cannot receive', async () => {
+    const { createMember } = await createSyncedPractice();
+    await openSettings({ user: await createMember('assistant') });
+
+    expect(screen.queryByRole('switch', { name: 'Completed forms' })).toBeNull();
+  });
+
   test('reverts a toggle that cannot be saved', async () => {
     const { owner } = await createSyncedPractice();
     const app = await openSettings({ user: owner });

@@ -1,14 +1,27 @@
-import { NOTIFICATION_KINDS } from '@sorrel/domain';
+import { hasPermission, NOTIFICATION_KINDS, type NotificationKind, type Permission } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
+import { usePractice } from '../../auth/PracticeContext';
 import { NotificationPermissionPrompt } from '../../components/notifications/NotificationPermissionPrompt';
 import { QueryFallback } from '../../components/QueryFallback';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { useProfile } from '../../hooks/profile';
 import { NotificationSwitch } from './NotificationSwitch';
 
+const REQUIRED_PERMISSIONS: Record<NotificationKind, Permission> = {
+  booking: 'schedule.view',
+  message: 'chat',
+  form_completed: 'clinical.view',
+};
+
 export function NotificationGroup() {
   const { t } = useTranslation('settings');
   const profile = useProfile();
+  // The settings belong to the account, so every membership counts, not only the active one.
+  const { memberships } = usePractice();
+  const receivableKinds = NOTIFICATION_KINDS.filter((kind) =>
+    memberships.some((membership) => hasPermission(membership, REQUIRED_PERMISSIONS[kind])),
+  );
+  if (receivableKinds.length === 0) return null;
 
   return (
     <>
@@ -16,7 +29,7 @@ export function NotificationGroup() {
         {profile.data === undefined ? (
           <QueryFallback query={profile} />
         ) : (
-          NOTIFICATION_KINDS.map((kind) => (
+          receivableKinds.map((kind) => (
             <NotificationSwitch key={kind} kind={kind} savedValue={profile.data?.notificationSettings[kind] ?? true} />
           ))
         )}

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { usePractice } from '../../auth/PracticeContext';
 import { useSession } from '../../auth/SessionProvider';
-import { Button } from '../../components/Button';
 import { ControlledTextField } from '../../components/ControlledTextField';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { ListRow } from '../../components/ListRow';
+import { SaveFooter } from '../../components/SaveFooter';
 import { Screen } from '../../components/Screen';
 import { ScreenContent } from '../../components/ScreenContent';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -47,11 +46,10 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
       <ScreenContent
         footer={
           formState.isDirty && (
-            <Button label={t('common:actions.save')} isBusy={profileUpdate.isPending} onPress={submitForm} />
+            <SaveFooter error={profileUpdate.error} isSaving={profileUpdate.isPending} onSave={submitForm} />
           )
         }
       >
-        <ErrorNotice error={profileUpdate.error} />
         <ControlledTextField
           control={control}
           name="displayName"

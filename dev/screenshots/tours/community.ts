@@ -31,7 +31,7 @@ export const tour: Tour = {
 
     await page.context().setOffline(true);
     await fillField(t('community:composer.reply'), 'The check-in message is working well.');
-    await pressControl(t('community:composer.send'));
+    await page.getByRole('button', { name: t('community:composer.send'), exact: true }).click();
     await waitForText(t('errors:offline'));
     await saveScreenshot('community-offline');
   },

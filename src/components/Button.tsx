@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'control', foreground: 'text' },
-  danger: { background: 'control', foreground: 'danger' },
+  danger: { background: 'dangerControl', foreground: 'danger' },
   link: { background: null, foreground: 'primary' },
 } satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
 

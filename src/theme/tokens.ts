@@ -6,6 +6,8 @@ const DARK_COLORS = {
   divider: '#323232',
   /** Translucent, so that a control is distinct on the page, on a card and on a sheet. */
   control: '#FFFFFF1C',
+  /** Replaces `control` under `danger` text, whose contrast on a sheet would otherwise be below 4.5. */
+  dangerControl: '#FF80801F',
   text: '#FFFFFF',
   textSecondary: '#AAAAAA',
   primary: '#22C55E',
@@ -26,6 +28,7 @@ const LIGHT_COLORS: Colors = {
   surfaceSelected: '#E1E6E2',
   divider: '#E1E6E2',
   control: '#1B3A2414',
+  dangerControl: '#B3261E14',
   text: '#121212',
   textSecondary: '#555C57',
   primary: '#136B35',

@@ -13,7 +13,7 @@ export function buildProfileQuery(userId: string) {
 }
 
 /** Writes only the fields in `changes`, and creates the document if it does not exist. */
-export function updateProfile(backend: Backend, userId: string, changes: ProfileChanges): Promise<void> {
+export function saveProfileChanges(backend: Backend, userId: string, changes: ProfileChanges): Promise<void> {
   return commitWrites(backend, (transaction) => {
     transaction.set(doc(backend.firestore, 'users', userId), changes, { merge: true });
   });

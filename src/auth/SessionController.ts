@@ -4,7 +4,7 @@ import { buildUserPrefix, DEVICE_STORAGE_NAMES } from '../constants/storageNames
 import { EncryptedStorage } from '../offline/EncryptedStorage';
 import { Observable } from '../offline/Observable';
 import type { SessionDependencies } from '../offline/outbox/OutboxHandler';
-import { TaskQueue } from '../offline/TaskQueue';
+import { TaskQueue } from '../platform/TaskQueue';
 import { closeSession, openSession, type Session } from './openSession';
 import { startSessionResumption } from './startSessionResumption';
 

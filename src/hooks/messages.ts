@@ -3,6 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callFunction } from '../api/callFunction';
 import { buildMessagesQuery } from '../api/chat';
+import { usePractice } from '../auth/PracticeContext';
 import { useSession } from '../auth/SessionProvider';
 import { useDependencies } from '../dependencies/DependenciesContext';
 import { useIsOnline } from '../offline/connectivity';
@@ -31,6 +32,7 @@ export function useSenderResolver() {
   const { t } = useTranslation(['chat', 'common']);
   const { userId } = useSession();
   const practiceMembers = useMembers().data;
+  const { formerMemberNames } = usePractice().practice;
   const getMemberName = useMemberNames();
 
   return function resolveSender(conversation: Conversation, senderId: string): { role: SenderRole; name: string } {
@@ -41,6 +43,7 @@ export function useSenderResolver() {
     const isColleague =
       conversation.kind === 'direct' ||
       conversation.staffIds.includes(senderId) ||
+      senderId in formerMemberNames ||
       practiceMembers?.some((member) => member.userId === senderId);
     return isColleague
       ? { role: 'colleague', name: getMemberName(senderId) }

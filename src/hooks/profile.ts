@@ -1,6 +1,6 @@
 import type { User } from '@sorrel/domain';
 import { useMutation } from '@tanstack/react-query';
-import { buildProfileQuery, updateProfile, type ProfileChanges } from '../api/profile';
+import { buildProfileQuery, saveProfileChanges, type ProfileChanges } from '../api/profile';
 import { usePractice } from '../auth/PracticeContext';
 import { useSession } from '../auth/SessionProvider';
 import { useDependencies } from '../dependencies/DependenciesContext';
@@ -25,7 +25,7 @@ export function useProfileUpdate() {
 
   return useMutation({
     scope: { id: 'profile' },
-    mutationFn: (changes: Omit<ProfileChanges, 'language'>) => updateProfile(backend, userId, changes),
+    mutationFn: (changes: Omit<ProfileChanges, 'language'>) => saveProfileChanges(backend, userId, changes),
     async onSuccess(_result, changes) {
       const { key } = buildProfileQuery(userId);
       const profile = await cache.restore<User | null>(key);

@@ -1,7 +1,7 @@
 import type { Language } from '@sorrel/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { updateProfile } from '../api/profile';
+import { saveProfileChanges } from '../api/profile';
 import { useSession } from '../auth/SessionProvider';
 import { useDependencies } from '../dependencies/DependenciesContext';
 import { useIsOnline } from '../offline/connectivity';
@@ -25,7 +25,7 @@ function useLanguageUpload(language: Language | null, isEnabled: boolean): boole
   const { mutate, isSuccess, variables } = useMutation({
     scope: { id: 'profileLanguage' },
     retry: UPLOAD_RETRY_COUNT,
-    mutationFn: (nextLanguage: Language | null) => updateProfile(backend, userId, { language: nextLanguage }),
+    mutationFn: (nextLanguage: Language | null) => saveProfileChanges(backend, userId, { language: nextLanguage }),
   });
 
   useEffect(() => {

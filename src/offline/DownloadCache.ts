@@ -2,7 +2,7 @@ import { getErrorReason, isNetworkError, type Instant } from '@sorrel/domain';
 import { Buffer } from 'buffer';
 import { buildDownloadName } from '../constants/localFileNames';
 import type { AppDependencies } from '../dependencies/AppDependencies';
-import { TaskQueue } from './TaskQueue';
+import { TaskQueue } from '../platform/TaskQueue';
 
 interface IndexEntry {
   key: string;

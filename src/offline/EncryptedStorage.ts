@@ -3,7 +3,7 @@ import { managedNonce } from '@noble/ciphers/utils.js';
 import { AppError } from '@sorrel/domain';
 import { Buffer } from 'buffer';
 import type { Device } from '../platform/Device';
-import { TaskQueue } from './TaskQueue';
+import { TaskQueue } from '../platform/TaskQueue';
 
 type StorageDevice = Pick<Device, 'storage' | 'keyStore'>;
 

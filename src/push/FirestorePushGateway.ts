@@ -13,7 +13,7 @@ import {
 } from '../api/push';
 import { DEVICE_PREFIX } from '../constants/storageNames';
 import { EncryptedStorage } from '../offline/EncryptedStorage';
-import { TaskQueue } from '../offline/TaskQueue';
+import { TaskQueue } from '../platform/TaskQueue';
 import type { Device } from '../platform/Device';
 import type { NotificationData } from '../platform/Notifier';
 import type { PushGateway, PushPredicate } from '../platform/PushGateway';

@@ -17,7 +17,7 @@ import { Observable } from '../Observable';
 import type { LocalClip } from '../outbox/handlers/clipHandler';
 import type { Outbox } from '../outbox/Outbox';
 import type { OutboxItem } from '../outbox/OutboxItem';
-import { TaskQueue } from '../TaskQueue';
+import { TaskQueue } from '../../platform/TaskQueue';
 import type { DraftIdentity } from './DraftIdentity';
 import { enqueueClip, enqueueSave, findDraftItem, listQueueItems } from './draftItems';
 import { SaveChain } from './SaveChain';

@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { USER_STORAGE_NAMES } from '../../constants/storageNames';
 import type { EncryptedStorage } from '../EncryptedStorage';
 import { Observable } from '../Observable';
-import { TaskQueue } from '../TaskQueue';
+import { TaskQueue } from '../../platform/TaskQueue';
 import type { OutboxItem, OutboxRequest } from './OutboxItem';
 
 const NAME_PREFIX = USER_STORAGE_NAMES.outboxItem;

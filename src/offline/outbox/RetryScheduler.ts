@@ -1,4 +1,4 @@
-import { TaskQueue } from '../TaskQueue';
+import { TaskQueue } from '../../platform/TaskQueue';
 
 const FIRST_BACKOFF_MS = 1_000;
 const MAX_BACKOFF_MS = 30_000;

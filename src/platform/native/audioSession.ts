@@ -1,6 +1,6 @@
 import { type AudioEventSubscription, AudioManager } from 'react-native-audio-api';
 
-import { createTaskQueue } from './createTaskQueue';
+import { TaskQueue } from '../TaskQueue';
 
 /** A recording or a playback. The device has one audio session, so at most one activity runs at a time. */
 export interface AudioActivity {
@@ -10,7 +10,7 @@ export interface AudioActivity {
   stop(): Promise<void>;
 }
 
-const enqueueTask = createTaskQueue();
+const nativeCalls = new TaskQueue();
 let currentActivity: AudioActivity | null = null;
 let interruptionSubscription: AudioEventSubscription | undefined;
 
@@ -42,7 +42,7 @@ async function stopCurrentActivity(): Promise<void> {
 }
 
 export function startAudioActivity(activity: AudioActivity): Promise<void> {
-  return enqueueTask(async () => {
+  return nativeCalls.run(async () => {
     await stopCurrentActivity();
     try {
       await activateSession(activity);
@@ -57,14 +57,14 @@ export function startAudioActivity(activity: AudioActivity): Promise<void> {
 
 /** Waits for a pending start. Does nothing if `activity` has already stopped. */
 export function stopAudioActivity(activity: AudioActivity): Promise<void> {
-  return enqueueTask(async () => {
+  return nativeCalls.run(async () => {
     if (currentActivity === activity) await stopCurrentActivity();
   });
 }
 
 /** Runs `task` between starts and stops of activities. Skips it if a recording is active at that time. */
 export function runUnlessRecording(task: () => Promise<void>): Promise<void> {
-  return enqueueTask(async () => {
+  return nativeCalls.run(async () => {
     if (currentActivity?.category !== 'record') await task();
   });
 }

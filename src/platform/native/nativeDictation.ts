@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import type { Dictation, DictationError } from '../Dictation';
 import { classifySpeechError } from './classifySpeechError';
-import { createTaskQueue } from './createTaskQueue';
+import { TaskQueue } from '../TaskQueue';
 import { createTranscript, type Transcript } from './createTranscript';
 
 const BASE_RESTART_DELAY_MS = 100;
@@ -23,12 +23,12 @@ interface Session {
 }
 
 // `Voice.destroy` removes the library's listeners when it completes, so it must not overlap the next `Voice.start`.
-const enqueueTask = createTaskQueue();
+const nativeCalls = new TaskQueue();
 let activeSession: Session | null = null;
 
 async function startRecognition(session: Session): Promise<void> {
   try {
-    await enqueueTask(async () => {
+    await nativeCalls.run(async () => {
       if (session !== activeSession) return;
       session.recognition = { startedAt: Date.now(), hasText: false };
       await Voice.start(session.languageTag, { REQUEST_PERMISSIONS_AUTO: false });
@@ -63,7 +63,7 @@ async function stopActiveSession(): Promise<void> {
   activeSession = null;
   clearTimeout(session.restartTimer);
   session.transcript.commitPendingText();
-  await enqueueTask(async () => {
+  await nativeCalls.run(async () => {
     // If this fails, the next `Voice.start` replaces the recognizer.
     await Voice.destroy().catch(() => undefined);
   });

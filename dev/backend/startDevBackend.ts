@@ -14,7 +14,7 @@ export async function startDevBackend(registerStop: (stop: () => unknown) => voi
   const stopBackend = await startBackend(ROOT_DIRECTORY, {
     onMail: ({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}`),
     onLogLine(line) {
-      if (isReady && !stripVTControlCharacters(line).startsWith('i  functions')) console.log(line);
+      if (isReady && !stripVTControlCharacters(line).startsWith('i  ')) console.log(line);
     },
   });
   registerStop(stopBackend);

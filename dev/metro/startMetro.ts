@@ -24,7 +24,7 @@ async function startMetro(port: number, metroArguments: string[] = []): Promise<
   });
   let isReady = false;
   createInterface({ input: metroProcess.stdout }).on('line', (line) => {
-    if (isReady && line.trim() && !/ (BUNDLE|INFO) /.test(line)) console.log(line);
+    if (isReady && line.trim() && !/BUNDLE | INFO /.test(line)) console.log(line);
   });
 
   while (!(await isMetroReady(port))) {
@@ -47,4 +47,8 @@ export async function startPreviewMetro(port: number): Promise<() => void> {
     () => {},
   );
   return stopMetro;
+}
+
+export function buildPreviewUrl(port: number): string {
+  return `http://${LOOPBACK_HOST}:${port}/preview`;
 }

@@ -3,7 +3,7 @@ const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
 const STATIC_FILES = {
-  '/': { type: 'text/html', path: path.join(__dirname, 'index.html') },
+  '/preview': { type: 'text/html', path: path.join(__dirname, 'index.html') },
   '/icons.ttf': {
     type: 'font/ttf',
     path: require.resolve('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),

@@ -1,8 +1,13 @@
 import { checkPrerequisites, listEmulatorPorts } from '../backend/checkPrerequisites';
 import { runUntilInterrupted } from '../backend/runUntilInterrupted';
 import { formatTestLogins, startDevBackend } from '../backend/startDevBackend';
-import { LOOPBACK_HOST } from '../emulatorSettings';
-import { PHONE_METRO_PORT, PREVIEW_PORT, startPhoneMetro, startPreviewMetro } from '../metro/startMetro';
+import {
+  buildPreviewUrl,
+  PHONE_METRO_PORT,
+  PREVIEW_PORT,
+  startPhoneMetro,
+  startPreviewMetro,
+} from '../metro/startMetro';
 
 void runUntilInterrupted(async (registerStop) => {
   await checkPrerequisites([...listEmulatorPorts(), PHONE_METRO_PORT, PREVIEW_PORT]);
@@ -14,7 +19,7 @@ void runUntilInterrupted(async (registerStop) => {
   console.log(`
 Sorrel is ready.
 
-  Browser preview   http://${LOOPBACK_HOST}:${PREVIEW_PORT}
+  Browser preview   ${buildPreviewUrl(PREVIEW_PORT)}
   Phone             npm run android, or npm run ios (Metro is on port ${PHONE_METRO_PORT})
   Patient activity  npm run simulate -- booking | message | form | payment
 

@@ -3,8 +3,7 @@ import getPort from 'get-port';
 import { connectAdmin } from '../backend/connectAdmin';
 import { startIsolatedBackend } from '../backend/startIsolatedBackend';
 import { waitForTriggers } from '../backend/waitForTriggers';
-import { LOOPBACK_HOST } from '../emulatorSettings';
-import { startPreviewMetro } from '../metro/startMetro';
+import { buildPreviewUrl, startPreviewMetro } from '../metro/startMetro';
 import { captureScreenshots } from '../screenshots/captureScreenshots';
 import { seedAll } from '../seed/seedAll';
 
@@ -22,7 +21,7 @@ async function main() {
     const admin = connectAdmin(backend.ports);
     await seedAll(admin);
     await waitForTriggers(admin.firestore);
-    const previewUrl = `http://${LOOPBACK_HOST}:${previewPort}`;
+    const previewUrl = buildPreviewUrl(previewPort);
     const failureCount = await captureScreenshots(previewUrl, backend.ports, {
       tourNames,
       variantNames: values.variant,

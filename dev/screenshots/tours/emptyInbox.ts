@@ -17,14 +17,12 @@ async function createAccount({ admin: { auth, firestore } }: TourContext) {
     firestore
       .doc(`memberships/${buildMembershipId(practiceId, userId)}`)
       .set({ practiceId, userId, role: 'owner', permissions: ['schedule.view', 'clinical.view'] }),
-    firestore
-      .collection('patients')
-      .add({
-        ...PATIENT,
-        practiceId,
-        searchTokens: buildSearchTokens(PATIENT),
-        nameSortKey: buildNameSortKey(PATIENT),
-      }),
+    firestore.collection('patients').add({
+      ...PATIENT,
+      practiceId,
+      searchTokens: buildSearchTokens(PATIENT),
+      nameSortKey: buildNameSortKey(PATIENT),
+    }),
   ]);
   return account;
 }

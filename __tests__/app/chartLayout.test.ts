@@ -1,11 +1,14 @@
 import { DAY_MS, toInstant } from '@sorrel/domain';
 import fc from 'fast-check';
+import { buildRunParameters } from '../support/buildRunParameters';
 import { createFormatters } from '../../src/i18n/createFormatters';
 import {
   buildChartLayout,
   findNearestPointIndex,
   PLOT_HEIGHT,
 } from '../../src/screens/PatientFileScreen/progress/chartLayout';
+
+fc.configureGlobal(buildRunParameters(100, 2_000));
 
 const TIME_ZONE = 'Pacific/Auckland';
 const SETTINGS = {

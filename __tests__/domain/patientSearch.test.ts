@@ -7,6 +7,9 @@ import {
   matchesSearchTerms,
 } from '@sorrel/domain';
 import fc from 'fast-check';
+import { buildRunParameters } from '../support/buildRunParameters';
+
+fc.configureGlobal(buildRunParameters(100, 20_000));
 
 const CHLOE = { firstName: 'Chloé', lastName: 'Bélanger', birthDate: '1999-04-02', phone: '+1 (202) 555-0142' };
 

@@ -14,6 +14,7 @@ import {
   toInstant,
 } from '@sorrel/domain';
 import fc from 'fast-check';
+import { buildRunParameters } from '../support/buildRunParameters';
 
 const MADRID = 'Europe/Madrid';
 
@@ -89,7 +90,7 @@ describe('in every time zone', () => {
       ]);
       fc.assert(
         fc.property(fc.constant(timeZone), instants, (_, instant) => property(instant, timeZone, formatDate)),
-        { examples, numRuns: examples.length + 5 },
+        { examples, ...buildRunParameters(examples.length + 5, examples.length + 200) },
       );
     }
   }

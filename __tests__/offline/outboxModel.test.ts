@@ -1,7 +1,8 @@
 import fc from 'fast-check';
+import { buildRunParameters } from '../support/buildRunParameters';
 import { createSimulatedEnvironment } from './support/createSimulatedEnvironment';
 import { runSchedule } from './support/runSchedule';
-import { buildRunParameters, scheduleArbitrary } from './support/scheduleArbitrary';
+import { scheduleArbitrary } from './support/scheduleArbitrary';
 
 const RUN_PARAMETERS = buildRunParameters(1_100, 30_000);
 const TIMEOUT_PER_SCHEDULE_MS = 250;

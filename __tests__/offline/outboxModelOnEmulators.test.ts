@@ -1,8 +1,9 @@
 import fc from 'fast-check';
+import { buildRunParameters } from '../support/buildRunParameters';
 import { setLogLevel } from 'firebase/firestore';
 import { createEmulatorEnvironment } from './support/createEmulatorEnvironment';
 import { runSchedule } from './support/runSchedule';
-import { buildRunParameters, scheduleArbitrary } from './support/scheduleArbitrary';
+import { scheduleArbitrary } from './support/scheduleArbitrary';
 
 const RUN_PARAMETERS = buildRunParameters(2, 60);
 const MIN_STEP_COUNT = 15;

@@ -6,8 +6,9 @@ import { openSettings } from '../support/settingsScreens';
 import { pressButton } from '../support/userActions';
 
 async function openActivityLog(options) {
-  await openSettings(options);
+  const app = await openSettings(options);
   await pressButton(/^Activity log/);
+  return app;
 }
 
 async function createAuditedPractice() {

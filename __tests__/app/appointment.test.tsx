@@ -159,6 +159,33 @@ describe('booking', () => {
     expect(await findButton('16:15, Lucía Fernández, First visit · Priya Nair, 50 min, Confirmed')).toBeOnTheScreen();
   });
 
+  test('books an archived patient who is found by search and restored in the form', async () => {
+    await practice.createPatient({ archived: true });
+    await renderAgenda(practice.owner);
+    await pressButton('New appointment');
+    await pressButton('Patient, Select');
+    await fillField('Search patients', 'luc');
+    await pressButton(/Lucía Fernández/);
+
+    await pressButton('Restore');
+    await screen.findByText('Patient restored');
+    await pressButton('Book appointment');
+
+    expect(await findButton(/^09:00, Lucía Fernández/)).toBeOnTheScreen();
+  });
+
+  test('names archiving as the cause of a refusal until the patient is restored', async () => {
+    await startBooking();
+    const [patient] = await listDocuments('patients', { practiceId: practice.practiceId });
+    await firestore.doc(`patients/${patient.id}`).update({ archived: true });
+    await pressButton('Book appointment');
+    await screen.findByText('This patient is archived. Restore them to book an appointment.');
+
+    await pressButton('Restore');
+
+    await waitFor(() => expect(screen.queryAllByText(/archived/i)).toHaveLength(0));
+  });
+
   test('names the limits of the duration', async () => {
     await startBooking();
 

@@ -170,6 +170,24 @@ describe('createAppointment', () => {
     await expect(result).rejects.toMatchObject({ reason: 'not_allowed' });
   });
 
+  test('rejects an archived patient', async () => {
+    const { id: patientId } = await practice.createPatient({ archived: true });
+
+    const result = owner.api.createAppointment(buildBooking({ patientId }));
+
+    await expect(result).rejects.toMatchObject({ reason: 'patient_archived' });
+  });
+
+  test('accepts a repeated request after the patient is archived', async () => {
+    const { id: patientId } = await practice.createPatient();
+    const booking = buildBooking({ patientId });
+    await owner.api.createAppointment(booking);
+
+    await owner.api.updatePatient({ patientId, archived: true });
+
+    await expect(owner.api.createAppointment(booking)).resolves.toBeNull();
+  });
+
   test('rejects an associate who books their patient with a colleague', async () => {
     const { id: patientId } = await practice.createPatient({ assignedUserId: associate.id });
 

@@ -25,4 +25,5 @@ export type ScheduleErrorReason =
   | 'appointment_not_started'
   | 'appointment_already_exists'
   | 'appointment_duration_invalid'
+  | 'patient_archived'
   | 'time_nonexistent';

@@ -45,6 +45,7 @@ export async function createAppointment(context: CallContext, request: CreateApp
       assertRepeatedRequest(membership, parseRecord(appointmentSchema, document), request);
       return;
     }
+    if (patient.archived) throw new AppError('patient_archived', `Patient ${patientId} is archived`);
     await assertNoOverlap(transaction, context, slot);
 
     transaction.create(document.ref, {

@@ -78,7 +78,12 @@ export function BookingScreen({ navigation, route: { params } }: ScreenProps<'Bo
           <SaveFooter label={t('submit')} error={error} isSaving={createAppointment.isPending} onSave={submitBooking} />
         }
       >
-        <ParticipantFields control={control} setValue={setValue} initialProviderId={params.providerUserId} />
+        <ParticipantFields
+          control={control}
+          setValue={setValue}
+          initialProviderId={params.providerUserId}
+          onPatientRestored={clearError}
+        />
         <Controller
           control={control}
           name="start"

@@ -7,15 +7,17 @@ import { FieldFrame } from '../../components/FieldFrame';
 import { PatientPickerSheet } from '../../components/patients/PatientPickerSheet';
 import { SelectField } from '../../components/SelectField';
 import { useProviderOptions } from '../../hooks/appointments';
-import { useOptionalPatient } from '../../hooks/useOptionalPatient';
+import { usePatient } from '../../hooks/patientFile';
+import { ArchivedPatientNotice } from './ArchivedPatientNotice';
 import type { BookingValues } from './bookingSchema';
 
 interface ParticipantFieldsProps extends Pick<UseFormReturn<BookingValues>, 'control' | 'setValue'> {
   initialProviderId: string | undefined;
+  onPatientRestored(): void;
 }
 
 /** The patient and the provider. Until the user chooses one, the provider is the patient's own or else the first. */
-export function ParticipantFields({ control, setValue, initialProviderId }: ParticipantFieldsProps) {
+export function ParticipantFields({ control, setValue, initialProviderId, onPatientRestored }: ParticipantFieldsProps) {
   const { t } = useTranslation(['booking', 'common']);
   const providerOptions = useProviderOptions();
   const { field: patientField, fieldState: patientState } = useController({ control, name: 'patientId' });
@@ -24,8 +26,7 @@ export function ParticipantFields({ control, setValue, initialProviderId }: Part
   const [chosenPatient, setChosenPatient] = useState<Patient>();
   const [chosenProviderId, setChosenProviderId] = useState(initialProviderId);
 
-  const initialPatient = useOptionalPatient(chosenPatient ? '' : patientField.value);
-  const patient = chosenPatient ?? initialPatient;
+  const patient = usePatient(patientField.value, { isEnabled: patientField.value !== '' }).data ?? chosenPatient;
   const preferredProviderId = chosenProviderId ?? patient?.assignedUserId;
   const provider = providerOptions.find(({ value }) => value === preferredProviderId) ?? providerOptions[0];
   const providerUserId = provider?.value ?? '';
@@ -46,6 +47,7 @@ export function ParticipantFields({ control, setValue, initialProviderId }: Part
         error={patientState.error && t('patientRequired')}
         onPress={() => setIsPickerOpen(true)}
       />
+      {patient?.archived && <ArchivedPatientNotice patientId={patient.id} onRestored={onPatientRestored} />}
       <FieldFrame label={t('provider')} error={providerState.error && t('providerRequired')}>
         <ChipGroup<string> options={providerOptions} value={providerField.value} onChange={setChosenProviderId} />
       </FieldFrame>

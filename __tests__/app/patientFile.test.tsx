@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeClock } from '../../dev/fakes/createFakeClock';
+import { THEMES } from '../../src/theme/tokens';
 import { createDocument, firestore, listDocuments, readDocument } from '../support/admin';
 import { createSyncedPractice } from '../support/createSyncedPractice';
 import { renderPatientFile, selectMenuOption } from '../support/patientScreens';
@@ -223,6 +224,15 @@ describe('allergy notice', () => {
     await firestore.doc(historyPath).set({ sections: { allergies: 'peanuts\nshellfish' } });
 
     expect(await screen.findByText('Allergies: peanuts · shellfish')).toBeOnTheScreen();
+  });
+
+  test('shows "None." as typed in the neutral color', async () => {
+    await firestore.doc(historyPath).set({ sections: { allergies: 'None.' } });
+    await openPatientFile();
+
+    await openNewPlan();
+
+    expect(await screen.findByText('Allergies: None.')).toHaveStyle({ color: THEMES.dark.colors.textSecondary });
   });
 
   test('says "not loaded" when the history is not cached', async () => {

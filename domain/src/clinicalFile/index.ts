@@ -10,6 +10,7 @@ import type {
 } from './requests';
 
 export * from './decimals';
+export * from './hasAllergies';
 export * from './measurementRows';
 export * from './measurementValues';
 export * from './referenceRange';

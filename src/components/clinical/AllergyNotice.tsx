@@ -1,3 +1,4 @@
+import { hasAllergies } from '@sorrel/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMedicalHistory } from '../../hooks/patientFile';
@@ -15,21 +16,22 @@ interface AllergyNoticeProps {
   isCompact?: boolean;
 }
 
-/** Shows the patient's allergies, that none are recorded, or that they are not loaded. Requires `clinical.view`. */
+/** Shows the patient's allergies as an alert, or else why there is no alert. Requires `clinical.view`. */
 export function AllergyNotice({ patientId, isCompact }: AllergyNoticeProps) {
   const { t } = useTranslation('history');
   const { data: history, error } = useMedicalHistory(patientId);
-  const allergies = history?.sections.allergies.trim();
+  const allergies = history?.sections.allergies.trim() ?? '';
 
   function getAbsenceStatus(): BadgeProps {
     if (history !== undefined) {
-      return { label: t('allergies.notRecorded'), icon: 'information-outline', tone: 'textSecondary' };
+      const label = allergies ? t('allergies.recorded', { allergies }) : t('allergies.notRecorded');
+      return { label, icon: 'information-outline', tone: 'textSecondary' };
     }
     if (error) return { label: t('allergies.notLoaded'), icon: 'alert-outline', tone: 'warning' };
     return { label: t('allergies.loading'), icon: 'timer-sand', tone: 'textSecondary' };
   }
 
-  if (!allergies) {
+  if (!hasAllergies(allergies)) {
     const status = getAbsenceStatus();
     return isCompact ? <Badge {...status} /> : <Notice icon={status.icon} tone={status.tone} message={status.label} />;
   }

@@ -1,4 +1,4 @@
-import type { HistorySection, Instant } from '@sorrel/domain';
+import { hasAllergies, type HistorySection, type Instant } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -27,7 +27,7 @@ interface HistorySectionCardProps {
 export function HistorySectionCard({ section, text, updatedAt, authorName, onEdit }: HistorySectionCardProps) {
   const { t } = useTranslation('history');
   const { formatDateTime } = useFormatters();
-  const tone = section === 'allergies' && text !== '' ? 'danger' : undefined;
+  const tone = section === 'allergies' && hasAllergies(text) ? 'danger' : undefined;
 
   return (
     <Card stripeTone={tone} style={styles.card}>

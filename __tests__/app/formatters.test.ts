@@ -13,6 +13,14 @@ test.each([
   expect(formatDate(MADRID_HALF_PAST_MIDNIGHT, 'long')).toBe(expectedText);
 });
 
+test('abbreviates the Portuguese weekdays to three letters with their accents', () => {
+  const { formatDate } = createFormatters('pt-BR', 'UTC', true);
+
+  const weekdays = [1, 2, 3, 4, 5, 6, 7].map((day) => formatDate(`2027-02-0${day}`, 'weekday'));
+
+  expect(weekdays).toEqual(['seg', 'ter', 'qua', 'qui', 'sex', 'sáb', 'dom']);
+});
+
 test('does not shift a calendar date by the time zone', () => {
   const { formatDate } = createFormatters('en-GB', 'America/Argentina/Buenos_Aires', true);
 

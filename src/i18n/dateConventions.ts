@@ -37,9 +37,23 @@ const MONTH_FIRST_PATTERNS = {
   weekdayDate: 'EEE, MMM d, yyyy',
   dayMonth: 'MMM d',
 };
-const SPANISH_PATTERNS = { ...DAY_FIRST_PATTERNS, long: "EEEE, d 'de' MMMM", monthYear: "MMMM 'de' yyyy" };
-// In the pt-BR locale `EEE` is a whole word and `EEEEEE` is the three-letter form.
-const PORTUGUESE_PATTERNS = { ...SPANISH_PATTERNS, weekdayDate: 'EEEEEE, d MMM yyyy', weekday: 'EEEEEE' };
+const SPANISH_AND_PORTUGUESE_PATTERNS = {
+  ...DAY_FIRST_PATTERNS,
+  long: "EEEE, d 'de' MMMM",
+  monthYear: "MMMM 'de' yyyy",
+};
+
+/** In `ptBR` the abbreviated weekday (`EEE`) is a whole word, and the short one (`EEEEEE`) lacks the accent of `sáb`. */
+const PORTUGUESE_LOCALE: Locale = {
+  ...ptBR,
+  localize: {
+    ...ptBR.localize,
+    day(dayIndex, options) {
+      const weekday = ptBR.localize.day(dayIndex, options);
+      return options?.width === 'abbreviated' ? weekday.slice(0, 3) : weekday;
+    },
+  },
+};
 
 const MONTH_FIRST_LANGUAGE_TAGS = ['en', 'en-US', 'en-CA', 'en-PH'];
 
@@ -48,7 +62,7 @@ export function isMonthFirst(languageTag: string): boolean {
 }
 
 export function getDateConventions(languageTag: string): DateConventions {
-  if (languageTag.startsWith('es')) return { locale: es, patterns: SPANISH_PATTERNS };
-  if (languageTag.startsWith('pt')) return { locale: ptBR, patterns: PORTUGUESE_PATTERNS };
+  if (languageTag.startsWith('es')) return { locale: es, patterns: SPANISH_AND_PORTUGUESE_PATTERNS };
+  if (languageTag.startsWith('pt')) return { locale: PORTUGUESE_LOCALE, patterns: SPANISH_AND_PORTUGUESE_PATTERNS };
   return { locale: enUS, patterns: isMonthFirst(languageTag) ? MONTH_FIRST_PATTERNS : DAY_FIRST_PATTERNS };
 }

@@ -1,16 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { hasPermission, type Membership, type NotificationEvent, type Permission } from '@sorrel/domain';
+import { canReceiveNotification, type Membership, type NotificationEvent } from '@sorrel/domain';
 import { useCallback } from 'react';
 import { markEventsRead } from '../api/notifications';
 import { usePractice } from '../auth/PracticeContext';
 import { useDependencies } from '../dependencies/DependenciesContext';
 import { getPendingTap } from '../push/pendingTap';
-
-const TARGET_PERMISSIONS: Record<NotificationEvent['targetType'], Permission> = {
-  appointment: 'schedule.view',
-  conversation: 'chat',
-  formResponse: 'clinical.view',
-};
 
 /** Returns the membership that permits opening the target of `event`, or undefined when the user has none. */
 export function findEventMembership(memberships: Membership[], event: NotificationEvent): Membership | undefined {
@@ -18,7 +12,7 @@ export function findEventMembership(memberships: Membership[], event: Notificati
     (membership) =>
       membership.userId === event.userId &&
       membership.practiceId === event.practiceId &&
-      hasPermission(membership, TARGET_PERMISSIONS[event.targetType]),
+      canReceiveNotification(membership, event.kind),
   );
 }
 

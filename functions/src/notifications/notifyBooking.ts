@@ -1,6 +1,6 @@
 import {
   appointmentSchema,
-  hasPermission,
+  canReceiveNotification,
   isAppointmentInScope,
   isNotifiableBooking,
   parseRecord,
@@ -22,6 +22,6 @@ export async function notifyBooking(context: ServerContext, appointmentId: strin
     targetId: appointmentId,
     createdAt: now,
     isRecipient: (membership) =>
-      hasPermission(membership, 'schedule.view') && isAppointmentInScope(membership, appointment),
+      canReceiveNotification(membership, 'booking') && isAppointmentInScope(membership, appointment),
   });
 }

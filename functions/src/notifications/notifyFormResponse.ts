@@ -1,4 +1,10 @@
-import { formResponseSchema, hasPermission, isPatientInScope, parseRecord, patientSchema } from '@sorrel/domain';
+import {
+  canReceiveNotification,
+  formResponseSchema,
+  isPatientInScope,
+  parseRecord,
+  patientSchema,
+} from '@sorrel/domain';
 import type { ServerContext } from '../core/context';
 import { isValidId } from '../core/isValidId';
 import { notifyMembers } from './notifyMembers';
@@ -17,6 +23,7 @@ export async function notifyFormResponse(context: ServerContext, responseId: str
     targetType: 'formResponse',
     targetId: responseId,
     createdAt: response.submittedAt,
-    isRecipient: (membership) => hasPermission(membership, 'clinical.view') && isPatientInScope(membership, patient),
+    isRecipient: (membership) =>
+      canReceiveNotification(membership, 'form_completed') && isPatientInScope(membership, patient),
   });
 }

@@ -1,4 +1,4 @@
-import { hasPermission, NOTIFICATION_KINDS, type NotificationKind, type Permission } from '@sorrel/domain';
+import { canReceiveNotification, NOTIFICATION_KINDS } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 import { usePractice } from '../../auth/PracticeContext';
 import { NotificationPermissionPrompt } from '../../components/notifications/NotificationPermissionPrompt';
@@ -7,19 +7,13 @@ import { SettingsGroup } from '../../components/SettingsGroup';
 import { useProfile } from '../../hooks/profile';
 import { NotificationSwitch } from './NotificationSwitch';
 
-const REQUIRED_PERMISSIONS: Record<NotificationKind, Permission> = {
-  booking: 'schedule.view',
-  message: 'chat',
-  form_completed: 'clinical.view',
-};
-
 export function NotificationGroup() {
   const { t } = useTranslation('settings');
   const profile = useProfile();
   // The settings belong to the account, so every membership counts, not only the active one.
   const { memberships } = usePractice();
   const receivableKinds = NOTIFICATION_KINDS.filter((kind) =>
-    memberships.some((membership) => hasPermission(membership, REQUIRED_PERMISSIONS[kind])),
+    memberships.some((membership) => canReceiveNotification(membership, kind)),
   );
   if (receivableKinds.length === 0) return null;
 

@@ -18,9 +18,9 @@ import {
   buildPaymentSumsQuery,
 } from '../api/payments';
 import { usePermission, usePractice } from '../auth/PracticeContext';
+import { usePatient } from './patientFile';
 import { useCache } from './useCache';
 import { useIsScreenVisible } from './useIsScreenVisible';
-import { useOptionalPatient } from './useOptionalPatient';
 import { usePagedQuery } from './usePagedQuery';
 import { useRemoteQuery } from './useRemoteQuery';
 
@@ -74,7 +74,7 @@ export function useAppointmentPayments(appointmentId: string): Payment[] {
 /** Payments are practice-wide, so an associate can read one whose patient or appointment is out of their scope. */
 export function usePaymentLinks({ patientId, appointmentId }: Payment) {
   const isPracticeWide = hasPracticeWideScope(usePractice().membership);
-  const patient = useOptionalPatient(isPracticeWide ? '' : patientId);
+  const { data: patient } = usePatient(patientId, { isEnabled: !isPracticeWide });
   const { data: appointment } = useRemoteQuery(buildAppointmentQuery(appointmentId ?? ''), {
     isEnabled: usePermission('schedule.view') && appointmentId !== null,
   });

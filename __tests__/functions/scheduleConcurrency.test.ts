@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@sorrel/domain';
 import fc from 'fast-check';
 import { listDocuments } from '../support/admin';
+import { buildRunParameters } from '../support/buildRunParameters';
 import { countOutcomes, getOutcome } from '../support/countOutcomes';
 import { createTestPractice } from '../support/createTestPractice';
 
 const START = Date.now() + DAY_MS;
 const DURATION_MINUTES = 30;
-const RUN_COUNT = process.env.SORREL_LONG_RUN === '1' ? 20 : 1;
+const RUN_PARAMETERS = buildRunParameters(2, 20);
 
 /** Creates a practice whose owner has one appointment for each element of `appointmentFields`. */
 async function createSchedule(appointmentFields) {
@@ -73,7 +74,7 @@ test(
       },
     );
 
-    await fc.assert(property, { numRuns: RUN_COUNT, endOnFailure: true });
+    await fc.assert(property, { ...RUN_PARAMETERS, endOnFailure: true });
   },
-  RUN_COUNT * 60_000,
+  RUN_PARAMETERS.numRuns * 60_000,
 );

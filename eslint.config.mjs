@@ -18,6 +18,10 @@ const TEXT_ATTRIBUTES = [
   'error',
 ];
 
+const TEXT_PARENT_SELECTOR =
+  ':matches(Property[key.name=/^(title|message|description|.*[lL]abel)$/], CallExpression[callee.name="showSnackbar"])';
+const PROSE_PATTERN = /^[A-Z]|[a-z] | [a-z]/;
+
 const HERMES_MESSAGE = 'It may be missing from Hermes on Android or iOS.';
 
 const UNSUPPORTED_GLOBALS = [
@@ -85,16 +89,18 @@ export default defineConfig(
       // The plugin checks only JSX, so these selectors cover text passed to sheets and snackbars.
       'no-restricted-syntax': [
         'error',
-        {
-          selector:
-            ':matches(Property[key.name=/^(title|message|description|.*[lL]abel)$/], CallExpression[callee.name="showSnackbar"]) > Literal[value=/^[A-Z]|[a-z] /]',
-          message: 'Take user-facing text from src/i18n/translations.',
-        },
+        ...[`Literal[value=${PROSE_PATTERN}]`, `TemplateLiteral > TemplateElement[value.raw=${PROSE_PATTERN}]`].map(
+          (literalSelector) => ({
+            selector: `${TEXT_PARENT_SELECTOR} > ${literalSelector}`,
+            message: 'Take user-facing text from src/i18n/translations.',
+          }),
+        ),
       ],
       'i18next/no-literal-string': [
         'error',
         {
           mode: 'jsx-only',
+          'should-validate-template': true,
           'jsx-attributes': { include: TEXT_ATTRIBUTES },
           'object-properties': { exclude: ['returnKeyType', 'submitBehavior'] },
           callees: { exclude: ['.*'] },

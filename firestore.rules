@@ -134,6 +134,10 @@ service cloud.firestore {
       allow read: if canReadClinicalFile(resource.data.patientId);
     }
 
+    match /measurementSeries/{patientId} {
+      allow get: if canReadClinicalFile(patientId);
+    }
+
     match /tests/{testId} {
       allow read: if canReadClinicalFile(resource.data.patientId);
     }

@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { createDocument } from '../support/admin';
+import { waitForTriggers } from '../../dev/backend/waitForTriggers';
+import { PAGE_SIZE } from '../../src/hooks/usePagedQuery';
+import { createDocument, firestore } from '../support/admin';
 import {
   AUGUST_ENTRY,
   createMeasuredPatient,
@@ -66,6 +68,62 @@ describe('measurement list and indicators', () => {
 
     expect(await screen.findByText('72.4 kg')).toBeVisible();
     expect(screen.queryByText('Indicators')).not.toBeOnTheScreen();
+  });
+});
+
+describe('a file whose only height is older than the newest page', () => {
+  const HEIGHT_SOURCE = 'kg/m², WHO adult classes · Weight 11 Dec, height 3 Aug';
+  let owner, seriesReference, series;
+
+  beforeAll(async () => {
+    const novemberEntries = Array.from({ length: PAGE_SIZE }, (_, index) => ({
+      takenAt: Date.UTC(2025, 10, 1, index),
+      weightKg: 75,
+    }));
+    const fixture = await createMeasuredPatient([AUGUST_ENTRY, ...novemberEntries, DECEMBER_ENTRY]);
+    await waitForTriggers(firestore);
+    owner = fixture.owner;
+    seriesReference = firestore.doc(`measurementSeries/${fixture.patientId}`);
+    series = (await seriesReference.get()).data();
+  });
+
+  test('takes that height from the series', async () => {
+    const measurements = series.measurements.map((entry) => ({ ...entry, heightCm: entry.heightCm && 180 }));
+    await seriesReference.set({ measurements });
+
+    await openSegment(owner, 'Measurements');
+
+    expect(await screen.findByText(/^22\.3 · /)).toBeVisible();
+  });
+
+  test('prefers a recent entry to its outdated copy in the series', async () => {
+    await seriesReference.set({ measurements: series.measurements.map((entry) => ({ ...entry, weightKg: 99 })) });
+
+    await openSegment(owner, 'Measurements');
+
+    expect(await screen.findByText('26.6 · Overweight')).toBeVisible();
+  });
+
+  test('reads every measurement when the series does not exist', async () => {
+    await seriesReference.delete();
+
+    await openSegment(owner, 'Measurements');
+
+    expect(await screen.findByText(HEIGHT_SOURCE)).toBeVisible();
+  });
+
+  test('keeps that height offline after a restart', async () => {
+    await seriesReference.set(series);
+    const app = await openSegment(owner, 'Measurements');
+    await screen.findByText(HEIGHT_SOURCE);
+    app.setOnline(false);
+
+    await app.restart();
+    await selectTab('Patients');
+    await pressButton('Lucía Fernández');
+    await selectTab('Measurements');
+
+    expect(await screen.findByText(HEIGHT_SOURCE)).toBeVisible();
   });
 });
 

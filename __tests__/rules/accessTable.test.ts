@@ -28,6 +28,7 @@ const ACCESS_TABLE = {
   appointments: { get: IN_SCOPE, list: IN_SCOPE },
   medicalHistories: { get: CLINICIANS },
   measurements: { get: CLINICIANS, list: CLINICIANS },
+  measurementSeries: { get: CLINICIANS },
   tests: { get: CLINICIANS, list: CLINICIANS },
   plans: { get: CLINICIANS, list: CLINICIANS },
   formResponses: { get: CLINICIANS, list: CLINICIANS },

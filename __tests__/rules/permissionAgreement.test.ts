@@ -15,6 +15,7 @@ const USER_ID = 'member';
 const CLINICAL_COLLECTIONS = [
   'medicalHistories',
   'measurements',
+  'measurementSeries',
   'tests',
   'plans',
   'formResponses',

@@ -27,6 +27,7 @@ const DOCUMENTS = {
     state: 'pending',
     source: 'patient_booking',
   },
+  'measurements/first': { patientId, takenAt: now, weightKg: 70 },
   'payments/payment': PAYMENT,
   'conversations/direct': { practiceId, kind: 'direct', memberIds: [patientId], staffIds: [userId] },
   'conversations/direct/messages/first': { senderId: patientId, text: 'Hello', createdAt: now },
@@ -47,6 +48,7 @@ describe('after a backfill', () => {
     ['communityMembers/user', { membershipIds: ['practice_user'] }],
     ['patients/patient', { searchTokens: { lucia: true }, nameSortKey: expect.stringContaining('fernandez') }],
     ['appointments/booking', { patientName }],
+    ['measurementSeries/patient', { measurements: [{ id: 'first', weightKg: 70 }] }],
     ['payments/payment', { patientName, effectiveAt: now }],
     ['practices/practice', { paymentCurrencies: ['USD'] }],
     [
@@ -61,7 +63,7 @@ describe('after a backfill', () => {
   test('no notification event or push exists', async () => {
     const createdPaths = Object.keys(await readUpdateTimes()).filter((documentPath) => !(documentPath in DOCUMENTS));
 
-    expect(createdPaths).toEqual(['communityMembers/user']);
+    expect(createdPaths).toEqual(['communityMembers/user', 'measurementSeries/patient']);
   });
 
   test('a second run writes nothing', async () => {

@@ -1,6 +1,7 @@
 import { systemClock } from '@sorrel/domain';
 import { FieldPath, type CollectionReference } from 'firebase-admin/firestore';
 import { syncConversationDerivedFields } from '../../functions/src/chat/syncConversationDerivedFields';
+import { syncMeasurementSeries } from '../../functions/src/clinicalFile/syncMeasurementSeries';
 import { syncThreadDerivedFields } from '../../functions/src/community/syncThreadDerivedFields';
 import type { ServerContext } from '../../functions/src/core/context';
 import { syncMembershipDerivedFields } from '../../functions/src/members/syncMembershipDerivedFields';
@@ -14,7 +15,10 @@ const DEFAULT_PAGE_SIZE = 50;
 
 const SYNC_FUNCTIONS: Record<string, (context: ServerContext, documentId: string) => Promise<void>> = {
   memberships: syncMembershipDerivedFields,
-  patients: syncPatientDerivedFields,
+  async patients(context, patientId) {
+    await syncPatientDerivedFields(context, patientId);
+    await syncMeasurementSeries(context, patientId);
+  },
   appointments: syncAppointmentDerivedFields,
   payments: syncPaymentDerivedFields,
   conversations: syncConversationDerivedFields,

@@ -2,6 +2,7 @@ import {
   consultationSchema,
   formResponseSchema,
   measurementSchema,
+  measurementSeriesSchema,
   medicalHistorySchema,
   patientSchema,
   planSchema,
@@ -28,10 +29,23 @@ export function buildHistoryQuery(patientId: string) {
   return defineDocumentQuery({ name: 'history', patientId }, medicalHistorySchema, `medicalHistories/${patientId}`);
 }
 
-/** Not paged: the charts and each entry's BMI depend on the whole series. */
-export function buildMeasurementsQuery(patientId: string) {
+export function buildRecentMeasurementsQuery(patientId: string, rowLimit: number) {
+  return definePagedQuery(
+    { name: 'recentMeasurements', patientId },
+    measurementSchema,
+    rowLimit,
+    selectPatientRecords('measurements', patientId, orderBy('takenAt', 'desc')),
+  );
+}
+
+export function buildMeasurementSeriesQuery(patientId: string) {
+  const path = `measurementSeries/${patientId}`;
+  return defineDocumentQuery({ name: 'measurementSeries', patientId }, measurementSeriesSchema, path);
+}
+
+export function buildAllMeasurementsQuery(patientId: string) {
   return defineListQuery(
-    { name: 'measurements', patientId },
+    { name: 'allMeasurements', patientId },
     measurementSchema,
     selectPatientRecords('measurements', patientId),
   );

@@ -8,14 +8,17 @@ import {
   type Patient,
 } from '@sorrel/domain';
 import { useEffect, useMemo, useRef } from 'react';
-import { buildMeasurementsQuery } from '../api/patientFile';
+import { buildRecentMeasurementsQuery } from '../api/patientFile';
+import type { Page } from '../api/remoteQuery';
 import { usePractice } from '../auth/PracticeContext';
 import { shareUnchangedRows } from '../offline/cache/shareUnchangedRows';
 import type { QueryState } from '../offline/cache/useCachedQuery';
-import { useMeasurements, useMedicalHistory } from './patientFile';
+import { useMedicalHistory } from './patientFile';
 import { useToday } from './time';
 import { useCache } from './useCache';
 import { useCallable } from './useCallable';
+import { mergeMeasurements, useMeasurements } from './useMeasurements';
+import { PAGE_SIZE } from './usePagedQuery';
 
 /** Returns the non-voided entries with their derived values, newest first. An unchanged row keeps its identity. */
 export function useMeasurementRows(patientId: string): QueryState<MeasurementRow[]> {
@@ -49,17 +52,15 @@ export function useIndicators(patient: Patient): Indicators | undefined {
 /** Each mutation updates the cached list, so the change shows even when the listener is still reconnecting. */
 export function useMeasurementMutations(patientId: string, onError: (error: unknown) => void) {
   const cache = useCache();
+  const measurements = useMeasurements(patientId).data;
 
   function updateCachedMeasurement(id: string, fields: Partial<Measurement>) {
-    return cache.updateData<Measurement[]>(buildMeasurementsQuery(patientId).key, (measurements) => [
-      ...measurements.filter((measurement) => measurement.id !== id),
-      measurementSchema.cast({
-        ...measurements.find((measurement) => measurement.id === id),
-        ...fields,
-        id,
-        patientId,
-      }),
-    ]);
+    const previousEntry = measurements?.find((measurement) => measurement.id === id);
+    const entry = measurementSchema.cast({ ...previousEntry, ...fields, id, patientId });
+    return cache.updateData<Page<Measurement>>(buildRecentMeasurementsQuery(patientId, PAGE_SIZE).key, (page) => ({
+      ...page,
+      rows: mergeMeasurements(page.rows, [entry]),
+    }));
   }
 
   return {

@@ -10,7 +10,6 @@ import { useCallback, useEffect } from 'react';
 import {
   buildFormResponsesQuery,
   buildHistoryQuery,
-  buildMeasurementsQuery,
   buildPatientQuery,
   buildPlanQuery,
   buildPlansQuery,
@@ -93,10 +92,6 @@ export function useHistorySectionCaching(patientId: string, section: HistorySect
       };
     });
   };
-}
-
-export function useMeasurements(patientId: string) {
-  return useRemoteQuery(buildMeasurementsQuery(patientId));
 }
 
 export function useTestResults(patientId: string) {

@@ -2,7 +2,7 @@ import { getPatientName, type AppError, type Patient, type PdfFile } from '@sorr
 import { hashKey, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { NIL as NIL_UUID, v4 as createUuid, v5 as createNameUuid } from 'uuid';
-import { buildMeasurementsQuery, buildPlanQuery } from '../api/patientFile';
+import { buildPlanQuery } from '../api/patientFile';
 import { buildReportQuery } from '../api/reports';
 import { usePractice } from '../auth/PracticeContext';
 import { useSession } from '../auth/SessionProvider';
@@ -15,6 +15,7 @@ import type { LocalFile } from './files';
 import { usePatient } from './patientFile';
 import { useToday } from './time';
 import { useCache } from './useCache';
+import { useMeasurements } from './useMeasurements';
 import { useMessageSender } from './useMessageSender';
 import { useRemoteQuery } from './useRemoteQuery';
 
@@ -24,12 +25,9 @@ export type Report = PdfFile & Pick<LocalFile, 'localName' | 'uri'>;
 function usePdfFetcher(patientId: string, planId: string | undefined): () => Promise<PdfFile> {
   const cache = useCache();
   const { language } = useLocale();
-  const sources = [
-    useRemoteQuery<unknown>(planId ? buildPlanQuery(patientId, planId) : buildMeasurementsQuery(patientId)).data,
-    usePatient(patientId).data,
-    usePractice().practice,
-    useToday(),
-  ];
+  const plan = useRemoteQuery(buildPlanQuery(patientId, planId ?? ''), { isEnabled: Boolean(planId) }).data;
+  const measurements = useMeasurements(patientId, { isEnabled: !planId }).data;
+  const sources = [planId ? plan : measurements, usePatient(patientId).data, usePractice().practice, useToday()];
 
   return function fetchPdf() {
     const maxAgeMs = sources.includes(undefined) ? 0 : Infinity;

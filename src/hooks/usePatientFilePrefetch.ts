@@ -17,9 +17,10 @@ import { buildConsultationQuery, buildOwnDraftsQuery } from '../api/consultation
 import {
   buildFormResponsesQuery,
   buildHistoryQuery,
-  buildMeasurementsQuery,
+  buildMeasurementSeriesQuery,
   buildPatientQuery,
   buildPlansQuery,
+  buildRecentMeasurementsQuery,
   buildSignedConsultationsQuery,
   buildTestResultsQuery,
   PATIENT_KEY,
@@ -55,7 +56,8 @@ function listFileQueries(
   return [
     ...nonClinicalQueries,
     buildHistoryQuery(patientId),
-    buildMeasurementsQuery(patientId),
+    buildRecentMeasurementsQuery(patientId, PAGE_SIZE),
+    buildMeasurementSeriesQuery(patientId),
     buildTestResultsQuery(patientId, PAGE_SIZE),
     buildPlansQuery(patientId, PAGE_SIZE),
     buildSignedConsultationsQuery(patientId, PAGE_SIZE),

@@ -42,6 +42,7 @@ export function buildAccessFixtures(userId, authorId = userId) {
     ]),
     medicalHistories: buildFixture(`medicalHistories/${patientId}`, { patientId }, ['patientId']),
     measurements: buildFixture(`measurements/${id}`, { patientId, weightKg: 70 }, ['patientId']),
+    measurementSeries: buildFixture(`measurementSeries/${patientId}`, { patientId }, ['patientId']),
     tests: buildFixture(`tests/${id}`, { patientId, name: 'Lipid panel' }, ['patientId']),
     plans: buildFixture(`plans/${id}`, { patientId, title: 'Spring plan' }, ['patientId']),
     formResponses: buildFixture(`formResponses/${id}`, { patientId, formTitle: 'Intake' }, ['patientId']),

@@ -1,4 +1,4 @@
-import { object, type InferType } from 'yup';
+import { array, object, type InferType } from 'yup';
 import { flagOrFalse, numberOrNull, requiredNumber, requiredText, textOrNull } from './recordFields';
 
 export const MEASUREMENT_FIELDS = ['weightKg', 'heightCm', 'waistCm', 'bodyFatPct'] as const;
@@ -21,3 +21,6 @@ export const measurementSchema = object({
   voided: flagOrFalse,
 });
 export type Measurement = InferType<typeof measurementSchema>;
+
+/** A derived copy of all of one patient's measurements. Its document id is the patient's id. */
+export const measurementSeriesSchema = object({ measurements: array(measurementSchema).required() });

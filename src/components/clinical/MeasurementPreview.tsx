@@ -2,7 +2,7 @@ import { listMeasurementRows, parseMeasurementInputs, type Instant, type Measure
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDependencies } from '../../dependencies/DependenciesContext';
-import { useMeasurements } from '../../hooks/patientFile';
+import { useMeasurements } from '../../hooks/useMeasurements';
 import { useMeasurementFormatters } from '../../hooks/formatters/useMeasurementFormatters';
 import { useShortDateFormatter } from '../../hooks/formatters/useShortDateFormatter';
 import { AppText } from '../AppText';

@@ -2,7 +2,7 @@ import { findConflictingWeight, type Instant } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 import { usePractice } from '../../auth/PracticeContext';
 import { useDependencies } from '../../dependencies/DependenciesContext';
-import { useMeasurements } from '../../hooks/patientFile';
+import { useMeasurements } from '../../hooks/useMeasurements';
 import { useMeasurementFormatters } from '../../hooks/formatters/useMeasurementFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useConfirmation } from '../ConfirmationProvider';

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useMeasurements, usePatient } from '../../hooks/patientFile';
+import { usePatient } from '../../hooks/patientFile';
+import { useMeasurements } from '../../hooks/useMeasurements';
 import type { ScreenProps } from '../../navigation/routes';
 import { MeasurementForm } from './MeasurementForm';
 

@@ -9,7 +9,7 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { QueryFallback } from '../../../components/QueryFallback';
 import { ScreenContent } from '../../../components/ScreenContent';
-import { useMeasurements } from '../../../hooks/patientFile';
+import { useMeasurements } from '../../../hooks/useMeasurements';
 import { ChartCard, MIN_POINT_COUNT } from './ChartCard';
 import { styles } from './styles';
 

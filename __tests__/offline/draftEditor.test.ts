@@ -1,7 +1,7 @@
 import { AppError, consultationSchema, parseRecord, systemClock } from '@sorrel/domain';
 import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
 import { discardDraft, sendDraft, signDraft } from '../../src/offline/drafts/draftActions';
-import { DraftEditor } from '../../src/offline/drafts/DraftEditor';
+import { DraftEditorRegistry } from '../../src/offline/drafts/DraftEditorRegistry';
 import { EncryptedStorage } from '../../src/offline/EncryptedStorage';
 import { Outbox } from '../../src/offline/outbox/Outbox';
 import { OutboxStore } from '../../src/offline/outbox/OutboxStore';
@@ -9,6 +9,7 @@ import { firestore } from '../support/admin';
 import { createSyncedPractice } from '../support/createSyncedPractice';
 import { createDraftFixture } from '../support/drafts';
 import { waitUntil } from '../support/waitUntil';
+import { blockOutboxWrites } from './support/blockOutboxWrites';
 
 let practice;
 let patientId;
@@ -27,6 +28,7 @@ async function createPhone() {
   const { consultationId } = draft;
   const device = createFakeDevice();
   const network = { mode: 'connected' };
+  let draftEditors;
 
   async function callFunction(name, request) {
     const { mode } = network;
@@ -46,12 +48,13 @@ async function createPhone() {
       send: ({ payload: { practiceId, patientName, ...request } }) => callFunction('saveDraft', request),
       cleanUp: async () => {},
     });
+    draftEditors = new DraftEditorRegistry({ outbox, callFunction });
   }
 
   function openEditor() {
     const identity = { practiceId: practice.practiceId, consultationId, patientId, appointmentId: null };
-    const editor = new DraftEditor({ outbox, callFunction }, identity);
-    return Object.assign(editor, { close: editor.open() });
+    const editor = draftEditors.getEditor(identity);
+    return Object.assign(editor, { close: draftEditors.openEditor(editor) });
   }
 
   async function readServerDraft() {
@@ -173,14 +176,43 @@ test('signing refuses text from another phone that the editor has not shown', as
   expect(await readConsultation()).toMatchObject({ state: 'draft' });
 });
 
-test('two editors of one draft on one phone keep each other’s text', async () => {
+test('two screens of one draft keep each other’s unstored text', async () => {
   const { editor, openEditor, readConsultation } = await createPhone();
-  await storeNotes(openEditor(), 'From the second screen');
+  openEditor().changeFields({ notes: 'From the second screen' });
 
   editor.changeFields({ reason: 'From the first screen' });
   await sendDraft(editor);
 
   expect(await readConsultation()).toMatchObject({ reason: 'From the first screen', notes: 'From the second screen' });
+});
+
+test('reopening during a slow storage write keeps the text that is queued behind that write', async () => {
+  const { editor, device, openEditor, readConsultation } = await createPhone();
+  const unblockWrites = blockOutboxWrites(device);
+  void storeNotes(editor, 'One');
+  await waitUntil(() => expect(editor.chain.getLastSave()).not.toBeNull());
+  editor.changeFields({ notes: 'One two' });
+  editor.close();
+
+  const reopenedEditor = openEditor();
+  reopenedEditor.changeFields({ reason: 'Review' });
+  unblockWrites();
+  await sendDraft(reopenedEditor);
+
+  expect(await readConsultation()).toMatchObject({ reason: 'Review', notes: 'One two' });
+});
+
+test('reopening after the writes have settled shows a newer server draft', async () => {
+  const { editor, openEditor, saveFields, readServerDraft } = await createPhone();
+  await storeNotes(editor, 'Sent');
+  await sendDraft(editor);
+  editor.close();
+  await saveFields({ notes: 'Changed elsewhere' }, { baseRevision: 1 });
+
+  const reopenedEditor = openEditor();
+  reopenedEditor.setServerDraft(await readServerDraft());
+
+  expect(reopenedEditor.fields.get().notes).toBe('Changed elsewhere');
 });
 
 test('with a full disk the text goes directly to the server', async () => {

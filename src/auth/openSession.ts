@@ -1,7 +1,9 @@
 import type { Account } from '../api/account';
+import { callFunction } from '../api/callFunction';
 import { buildUserPrefix } from '../constants/storageNames';
 import { CacheStorage } from '../offline/cache/CacheStorage';
 import { RemoteCache } from '../offline/cache/RemoteCache';
+import { DraftEditorRegistry } from '../offline/drafts/DraftEditorRegistry';
 import { EncryptedStorage } from '../offline/EncryptedStorage';
 import { createOutboxTransport } from '../offline/outbox/handlers';
 import { Outbox } from '../offline/outbox/Outbox';
@@ -13,6 +15,7 @@ export interface Session extends Account {
   storage: EncryptedStorage;
   cache: RemoteCache;
   outbox: Outbox;
+  draftEditors: DraftEditorRegistry;
 }
 
 /** Loads the stored cache index and outbox of `account`. Makes no request. */
@@ -24,7 +27,11 @@ export async function openSession(dependencies: SessionDependencies, account: Ac
 
   const cache = new RemoteCache(dependencies.backend, cacheStorage);
   const outbox = new Outbox(outboxStore, createOutboxTransport({ ...dependencies, userId: account.userId, cache }));
-  return { ...account, storage, cache, outbox };
+  const draftEditors = new DraftEditorRegistry({
+    outbox,
+    callFunction: (name, request) => callFunction(dependencies.backend, name, request),
+  });
+  return { ...account, storage, cache, outbox, draftEditors };
 }
 
 /** Stops the session's background work. Its stored data remains. */

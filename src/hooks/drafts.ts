@@ -1,13 +1,12 @@
 import { parseMeasurementInputs, type Consultation } from '@sorrel/domain';
 import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
-import { callFunction } from '../api/callFunction';
 import type { Session } from '../auth/openSession';
 import { useSession } from '../auth/SessionProvider';
 import type { AppDependencies } from '../dependencies/AppDependencies';
 import { useDependencies } from '../dependencies/DependenciesContext';
 import { replaceDraftFields, updateCachedConsultation } from '../offline/drafts/consultationCache';
 import { discardDraft, sendDraft, signDraft } from '../offline/drafts/draftActions';
-import { DraftEditor } from '../offline/drafts/DraftEditor';
+import type { DraftEditor } from '../offline/drafts/DraftEditor';
 import type { DraftIdentity } from '../offline/drafts/DraftIdentity';
 import { findDraftItem } from '../offline/drafts/draftItems';
 import type { OutboxItem } from '../offline/outbox/OutboxItem';
@@ -33,16 +32,9 @@ export function useDraftEditor(
   serverDraft: Consultation | null | undefined,
   patientName: string,
 ): DraftEditor {
-  const { backend, device } = useDependencies();
-  const { outbox } = useSession();
-  const [editor] = useState(() => {
-    const newEditor = new DraftEditor(
-      { outbox, callFunction: (name, request) => callFunction(backend, name, request) },
-      identity,
-    );
-    if (serverDraft) newEditor.setServerDraft(serverDraft);
-    return newEditor;
-  });
+  const { device } = useDependencies();
+  const { draftEditors } = useSession();
+  const [editor] = useState(() => draftEditors.getEditor(identity, serverDraft));
 
   useLayoutEffect(() => {
     editor.patientName = patientName;
@@ -50,7 +42,7 @@ export function useDraftEditor(
   useLayoutEffect(() => {
     if (serverDraft !== undefined) editor.setServerDraft(serverDraft);
   }, [editor, serverDraft]);
-  useEffect(() => editor.open(), [editor]);
+  useEffect(() => draftEditors.openEditor(editor), [draftEditors, editor]);
   useEffect(() => device.lifecycle.subscribe(() => editor.startSend()), [device, editor]);
 
   return editor;

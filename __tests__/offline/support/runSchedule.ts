@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildConsultationId, HOUR_MS } from '@sorrel/domain';
-import { callFunction } from '../../../src/api/callFunction';
 import { buildUploadName } from '../../../src/constants/localFileNames';
-import { DraftEditor } from '../../../src/offline/drafts/DraftEditor';
 import { createClipBytes } from '../../support/mediaFiles';
 import { launchHeadlessApp } from './launchHeadlessApp';
 import { listViolations } from './listViolations';
@@ -141,17 +139,11 @@ class ScheduleRunner {
   async ensureOpenDraft(userIndex) {
     const { practiceId, patientId, readDraft } = this.environment;
     while (!this.openDraft) {
-      // Opening a screen takes longer than the write of the screen that closed.
-      await this.waitForWrites();
-      const { userId, outbox } = await this.ensureSession(userIndex);
-      const { backend } = this.app.dependencies;
+      const { userId, draftEditors } = await this.ensureSession(userIndex);
       const consultationId = this.consultationIdsByUserId.get(userId) ?? buildConsultationId(randomUUID(), userId);
       this.consultationIdsByUserId.set(userId, consultationId);
-      const editor = new DraftEditor(
-        { outbox, callFunction: (name, request) => callFunction(backend, name, request) },
-        { practiceId, consultationId, patientId, appointmentId: null },
-      );
-      this.openDraft = { editor, userId, words: [], close: editor.open() };
+      const editor = draftEditors.getEditor({ practiceId, consultationId, patientId, appointmentId: null });
+      this.openDraft = { editor, userId, words: [], close: draftEditors.openEditor(editor) };
       editor.setServerDraft(await readDraft(consultationId));
     }
     return this.openDraft;

@@ -154,6 +154,11 @@ export class DraftEditor {
     });
   }
 
+  /** Resolves when every write that has been started so far has settled. */
+  waitForWrites(): Promise<void> {
+    return this.writes.run(() => Promise.resolve());
+  }
+
   /** Stores the changes and sends them now. A failure is left to `storeError` and to the outbox's retries. */
   startSend(): void {
     this.storeChanges()
@@ -229,7 +234,7 @@ export class DraftEditor {
     if (item === previousItem) return;
 
     if (item && !this.chain.includesSave(item.payload.saveId) && !this.hasUnstoredText) {
-      // An earlier launch or another screen saved this draft.
+      // An earlier launch or an earlier editor saved this draft.
       this.chain.continueFromSave(item.payload);
       this.fields.set(item.payload.fields);
     }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildConsultationId, LIMITS } from '@sorrel/domain';
-import { listDocuments, readDocument } from '../support/admin';
+import { firestore, listDocuments, readDocument } from '../support/admin';
 import { createTestPractice } from '../support/createTestPractice';
 import { createDraftFixture } from '../support/drafts';
 
@@ -96,12 +96,37 @@ describe('saveDraft', () => {
 
   test.each([
     ['another patient', () => ({ providerUserId: associate.id })],
+    ['another practice', () => ({ patientId: patient.id, providerUserId: associate.id, practiceId: randomUUID() })],
     ['a provider outside the scope of the author', () => ({ patientId: patient.id })],
   ])('rejects a new draft for an appointment of %s', async (_name, buildFields) => {
     const { id } = await practice.createAppointment(buildFields());
     const overrides = { appointmentId: id, consultationId: buildConsultationId(id, associate.id) };
 
     await expect(draft.saveFields({}, overrides)).rejects.toMatchObject(NOT_ALLOWED);
+  });
+});
+
+describe('a new draft whose appointment was deleted', () => {
+  async function createOrphanedDraft(patientId) {
+    const { id: appointmentId } = await practice.createAppointment({ patientId, providerUserId: associate.id });
+    await firestore.doc(`appointments/${appointmentId}`).delete();
+    return createDraftFixture(associate, patientId, appointmentId);
+  }
+
+  test('can be saved, changed and signed', async () => {
+    const { saveFields, signRevision, readConsultation } = await createOrphanedDraft(patient.id);
+
+    await saveFields({ notes: 'First' });
+    await saveFields({ notes: 'Second', weightKg: '70' }, { baseRevision: 1 });
+    await signRevision(2);
+
+    expect(await readConsultation()).toMatchObject({ state: 'signed', notes: 'Second' });
+  });
+
+  test('is rejected when the patient is outside the scope of the author', async () => {
+    const { saveFields } = await createOrphanedDraft((await practice.createPatient()).id);
+
+    await expect(saveFields({ notes: 'First' })).rejects.toMatchObject(NOT_ALLOWED);
   });
 });
 

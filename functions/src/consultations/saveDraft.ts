@@ -1,10 +1,12 @@
 import {
+  appointmentSchema,
   areDraftFieldsEqual,
   buildConsultationId,
   getDraftFields,
   getPatientName,
   isAppointmentInScope,
   isConsultationIdOf,
+  parseRecord,
   type CallableResponse,
   type Consultation,
   type Patient,
@@ -13,6 +15,7 @@ import {
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { assertAllowed, authorizePatient } from '../core/authorization';
 import type { CallContext } from '../core/context';
+import { getAppointmentReference } from '../schedule/appointmentStore';
 import {
   assertNotSigned,
   authorizeAuthor,
@@ -20,7 +23,6 @@ import {
   getCallerName,
   getConsultationReference,
 } from './consultationRecord';
-import { findVisitAppointment } from './findVisitAppointment';
 import { advanceSaveHistory, assertCurrentDraft, findSaveRevision, getInitialSaveHistory } from './saveHistory';
 
 async function authorizeNewDraft(
@@ -33,8 +35,12 @@ async function authorizeNewDraft(
   const { patient, membership } = await authorizePatient(transaction, context, patientId, ['clinical.edit']);
   if (appointmentId !== null) {
     assertAllowed(consultationId === buildConsultationId(appointmentId, context.userId));
-    const appointment = await findVisitAppointment(transaction, context, request);
-    assertAllowed(appointment && isAppointmentInScope(membership, appointment));
+    const document = await transaction.get(getAppointmentReference(context, appointmentId));
+    // Another product can delete the appointment while the draft is in a phone's outbox.
+    if (document.exists) {
+      const appointment = parseRecord(appointmentSchema, document);
+      assertAllowed(appointment?.patientId === patientId && isAppointmentInScope(membership, appointment));
+    }
   }
   return patient;
 }

@@ -187,6 +187,28 @@ describe('attachments', () => {
     expect(app.device.files.entries.size).toBe(0);
   });
 
+  test('a message whose upload expired while it was in the outbox uploads its file again', async () => {
+    const { app, conversation, owner } = await renderEmptyConversation();
+    const listMedia = () => listDocuments('media', { parentId: conversation.id });
+    app.proxy.setMode('cut', ['firestore']);
+    await attachFile(app, 'Menu.pdf', createPdfBytes());
+    await waitUntil(async () => expect(await listMedia()).toMatchObject([{ state: 'complete' }]));
+    const [{ id: key }] = await listMedia();
+    await app.stop();
+    await waitUntil(async () => {
+      // Repeated, because a request that was in flight when the app stopped can renew the lease.
+      await firestore.doc(`uploadLeases/${key}`).delete();
+      expect(await listDocuments(`media/${key}/chunks`)).toHaveLength(0);
+    });
+
+    await app.restart();
+    await waitForEmptyOutbox(app);
+
+    expect(await listStoredMessages(conversation)).toMatchObject([{ fileKey: key }]);
+    expect(await owner.api.getMediaUrl({ key })).toMatchObject({ contentType: 'application/pdf' });
+    expect(await listDocuments(`media/${key}/chunks`)).toHaveLength(1);
+  });
+
   test('discarding an uploaded attachment removes the media and the local file', async () => {
     const { app, conversation, owner } = await renderEmptyConversation();
     const listMedia = () => listDocuments('media', { parentId: conversation.id });

@@ -18,7 +18,7 @@ async function markComplete(context: MediaContext, { id: key, generation }: Medi
       state: 'complete',
       contentType,
       attached: isClip,
-      // A test's file expires until `attachMedia` runs. No callable follows for a clip or a message's file.
+      // A test's file expires until `attachMedia` runs. A clip is attached here, and a message's file has a lease.
       ...(media.parentType !== 'test' && { deleteAt: FieldValue.delete() }),
     });
   });

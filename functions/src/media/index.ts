@@ -16,6 +16,7 @@ import { mediaSchema } from './mediaRecord';
 import { removeMedia } from './removeMedia';
 import { serveMedia } from './serveMedia';
 import { startMediaUpload } from './startMediaUpload';
+import { deleteAbandonedUpload } from './uploadLeases';
 import { uploadMediaChunk } from './uploadMediaChunk';
 
 export function createMediaFunctions(context: ServerContext) {
@@ -36,6 +37,10 @@ export function createMediaFunctions(context: ServerContext) {
     // Each request buffers a file of up to 20 MB more than once, so concurrency is limited to fit the memory.
     serveMedia: onRequest({ secrets, memory: '1GiB', concurrency: 8 }, (request, response) =>
       serveMedia(context, blobStore, request, response),
+    ),
+
+    onUploadLeaseDeleted: onDocumentDeleted({ document: 'uploadLeases/{key}', retry: true }, ({ params }) =>
+      deleteAbandonedUpload(context, params.key),
     ),
 
     // Firestore deletes no subcollection with its parent, whether a callable or the TTL policy deletes it.

@@ -12,6 +12,7 @@ import { assertAllowed } from '../core/authorization';
 import { authorizeMediaParent } from './mediaAuthorization';
 import type { MediaContext } from './MediaContext';
 import { findMedia, getMediaReference, getUploadExpiry, isBoundTo, type Media } from './mediaRecord';
+import { renewUploadLease } from './uploadLeases';
 
 async function createOrResumeUpload(
   transaction: Transaction,
@@ -54,9 +55,11 @@ export async function startMediaUpload(
   request: StartMediaUploadRequest,
 ): Promise<CallableResponse<'startMediaUpload'>> {
   assertMediaSize(request.sizeBytes);
-  const media = await context.firestore.runTransaction((transaction) =>
-    createOrResumeUpload(transaction, context, request),
-  );
+  const media = await context.firestore.runTransaction(async (transaction) => {
+    const upload = await createOrResumeUpload(transaction, context, request);
+    if (upload.parentType === 'conversation') renewUploadLease(transaction, context, upload.id);
+    return upload;
+  });
   const missingChunkIndex = await context.blobStore.findMissingChunk(media);
   return { nextChunkIndex: missingChunkIndex ?? countMediaChunks(media.sizeBytes) };
 }

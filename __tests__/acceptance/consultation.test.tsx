@@ -9,7 +9,7 @@ import {
   openSignedConsultation,
   signOff,
 } from '../support/consultations';
-import { fillField, pressButton } from '../support/userActions';
+import { fillField, findField, pressButton } from '../support/userActions';
 
 const DICTATE_NOTES = `Dictate: ${NOTES_LABEL}`;
 
@@ -144,6 +144,28 @@ describe('signing off', () => {
     expect((await readConsultation()).notes).toMatch(
       /^Less tired\.\n\nAddendum · .* · Irene Castro\nTakes iron with tea\.$/,
     );
+  });
+
+  test('saving an addendum offline keeps the text and reports the failure outside the field', async () => {
+    const { app } = await openAddendumForm();
+    await fillField('Addendum', 'Takes iron with tea.');
+    app.setOnline(false);
+
+    await pressButton('Save addendum');
+
+    await screen.findByText(/^This needs a connection/);
+    const field = await findField('Addendum');
+    expect(field).toHaveDisplayValue('Takes iron with tea.');
+    expect(field.props.accessibilityHint).toMatch(/^It goes under the notes/);
+  });
+
+  test('an empty addendum is a field error', async () => {
+    await openAddendumForm();
+
+    await pressButton('Save addendum');
+
+    await screen.findByText('Fill in this field.');
+    expect((await findField('Addendum')).props.accessibilityHint).toBe('Fill in this field.');
   });
 
   test('an addendum keeps two segments that are dictated between renders', async () => {

@@ -6,6 +6,7 @@ import { usePermission } from '../../../auth/PracticeContext';
 import { useSession } from '../../../auth/SessionProvider';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
+import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Notice } from '../../../components/Notice';
 import { ScreenContent } from '../../../components/ScreenContent';
 import { TextField } from '../../../components/TextField';
@@ -49,6 +50,7 @@ export function SignedRecord({ consultation, isNewlySigned }: SignedRecordProps)
   const footer = addendum.isOpen ? (
     <>
       {microphoneError && <MicrophoneNotice error={microphoneError} onClose={() => setMicrophoneError(null)} />}
+      <ErrorNotice error={addendum.saveError} />
       {isDictating ? (
         <Button label={t('dictation.finish')} icon="microphone-off" onPress={dictation.stopDictation} />
       ) : (
@@ -99,7 +101,7 @@ export function SignedRecord({ consultation, isNewlySigned }: SignedRecordProps)
           labelAccessory={!addendum.isPending && dictationProps.labelAccessory}
           value={addendum.text}
           onChangeText={addendum.changeText}
-          error={addendum.errorMessage}
+          error={addendum.validationMessage}
           hint={t('addendum.hint')}
           editable={!addendum.isPending}
           multiline

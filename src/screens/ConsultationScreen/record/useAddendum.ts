@@ -26,7 +26,7 @@ export function useAddendum(consultationId: string) {
   const [isOpen, setIsOpen] = useState(false);
   const [includesUnsentDraft, setIncludesUnsentDraft] = useState(false);
   const [submitError, setSubmitError] = useState<unknown>(null);
-  const failure = submitError ?? storeError;
+  const isTextInvalid = ValidationError.isError(submitError);
 
   function editText(getNextText: (currentText: string) => string) {
     setIsOpen(true);
@@ -42,7 +42,9 @@ export function useAddendum(consultationId: string) {
 
   return {
     text,
-    errorMessage: failure ? translateError(failure) : undefined,
+    validationMessage: isTextInvalid ? translateError(submitError.message) : undefined,
+    /** The error of the latest request, or else of the latest write to this phone's storage. */
+    saveError: (isTextInvalid ? null : submitError) ?? storeError,
     isPending,
     isOpen: isOpen || text !== '',
     changeText: (nextText: string) => editText(() => nextText),
@@ -64,7 +66,7 @@ export function useAddendum(consultationId: string) {
         closeForm();
         showSnackbar(t('addendum.done'));
       } catch (error) {
-        setSubmitError(ValidationError.isError(error) ? error.message : error);
+        setSubmitError(error);
       }
     },
 

@@ -1,27 +1,12 @@
-import { DeviceEventEmitter, NativeModules } from 'react-native';
-
+import { emitError, emitPartialResult, emitResult, emitSpeechEnd, voiceModule } from './support/dictationModulesMock';
 import { setPlatform } from './support/setPlatform';
 
-// Only the native module is mocked, so the library's own listener management runs.
-const completeCall = (...parameters) => void Promise.resolve(false).then(parameters.at(-1));
-const voiceModule = {
-  addListener: jest.fn(),
-  removeListeners: jest.fn(),
-  isSpeechAvailable: jest.fn((callback) => callback(true)),
-  startSpeech: jest.fn(completeCall),
-  destroySpeech: jest.fn(completeCall),
-};
-NativeModules.Voice = voiceModule;
 const { nativeDictation } = require('../../src/platform/native/nativeDictation');
 
 const handlers = { onPartial: jest.fn(), onSegment: jest.fn(), onError: jest.fn() };
 
 const startDictation = () => nativeDictation.start('en-GB', handlers);
 const listSegments = () => handlers.onSegment.mock.calls.flat();
-const emitPartialResult = (text) => DeviceEventEmitter.emit('onSpeechPartialResults', { value: [text] });
-const emitResult = (text) => DeviceEventEmitter.emit('onSpeechResults', { value: [text] });
-const emitSpeechEnd = () => DeviceEventEmitter.emit('onSpeechEnd');
-const emitError = (error) => DeviceEventEmitter.emit('onSpeechError', { error });
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -109,7 +94,7 @@ describe('on Android', () => {
   test.each(['7', '8'])('stops after four immediate failures with code %s', async (code) => {
     for (let errorCount = 0; errorCount < 10; errorCount += 1) {
       emitError({ code });
-      await jest.runOnlyPendingTimersAsync();
+      await jest.advanceTimersToNextTimerAsync();
     }
 
     expect(voiceModule.startSpeech).toHaveBeenCalledTimes(4);

@@ -13,7 +13,7 @@ export interface DictationHandlers {
 export interface Dictation {
   /**
    * Listens across pauses until `stop` or an error. Requires the `dictation` permission and a stopped recorder and
-   * player. `languageTag` must include a region, as in `pt-BR`.
+   * player. `languageTag` must include a region, as in `pt-BR`. The screen stays awake while speech continues.
    */
   start(languageTag: string, handlers: DictationHandlers): Promise<void>;
   /** Passes pending partial text to `onSegment` and releases the microphone. Does nothing when not listening. */

@@ -1,15 +1,19 @@
 import Voice, { type SpeechErrorEvent, type SpeechResultsEvent } from '@react-native-voice/voice';
+import { MINUTE_MS } from '@sorrel/domain';
 import { Platform } from 'react-native';
 
 import type { Dictation, DictationError } from '../Dictation';
 import { classifySpeechError } from './classifySpeechError';
 import { TaskQueue } from '../TaskQueue';
 import { createTranscript, type Transcript } from './createTranscript';
+import { acquireScreenWakeLock, releaseScreenWakeLock } from './screenWakeLock';
 
 const BASE_RESTART_DELAY_MS = 100;
 const MAX_FAILURE_COUNT = 4;
 /** A recognition that ends sooner than this with no text has failed, even if the recognizer reports no speech. */
 const MIN_RECOGNITION_DURATION_MS = 1_000;
+/** Measured from the last recognized speech, so that an unattended phone still locks. */
+const WAKE_LOCK_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** One dictation, which spans many recognitions: Android ends one at each pause, and iOS after about a minute. */
 interface Session {
@@ -61,6 +65,7 @@ async function stopActiveSession(): Promise<void> {
   if (!session) return;
 
   activeSession = null;
+  releaseScreenWakeLock();
   clearTimeout(session.restartTimer);
   session.transcript.commitPendingText();
   await nativeCalls.run(async () => {
@@ -82,6 +87,7 @@ function updateTranscript({ value }: SpeechResultsEvent): void {
 
   const { recognition, transcript } = activeSession;
   recognition.hasText = true;
+  acquireScreenWakeLock(WAKE_LOCK_TIMEOUT_MS);
   // After a pause iOS 18 discards its earlier text, and the library emits no event for that.
   if (Platform.OS === 'ios' && transcript.isNewUtterance(text)) transcript.commitPendingText();
   transcript.setPendingText(text);
@@ -119,6 +125,7 @@ export const nativeDictation: Dictation = {
       consecutiveFailureCount: 0,
     };
     activeSession = session;
+    acquireScreenWakeLock(WAKE_LOCK_TIMEOUT_MS);
 
     // On iOS this reports the speech recognition permission. On Android it reports whether a recognizer is installed.
     const isAvailable = await Voice.isAvailable().catch(() => false);

@@ -44,7 +44,7 @@ export function useDictation<Field>(target: DictationTarget<Field>): FieldDictat
       lifecycle.subscribe((state) => {
         if (state !== 'background') return;
         void stopDictation();
-        // The screen can lock by itself while the user is speaking.
+        // A call or the screen lock can end dictation without the user noticing.
         if (activeField !== null) targetRef.current.onError('failed');
       }),
     [activeField, lifecycle, stopDictation],

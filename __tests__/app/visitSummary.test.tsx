@@ -152,7 +152,8 @@ test('shows the summary of a patient of today after an offline restart, without 
   const expectedNames = [
     'patient',
     'history',
-    'measurements',
+    'recentMeasurements',
+    'measurementSeries',
     'signedConsultations',
     'plans',
     'testResults',

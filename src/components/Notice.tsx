@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getTint, MIN_TARGET_SIZE, RADIUS, useTheme, type Tone } from '../theme';
 import { AppText } from './AppText';
+import { useMaxNoticeFontScale } from './FixedFooter';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -30,6 +31,7 @@ export function Notice({
   children,
 }: NoticeProps) {
   const { colors } = useTheme();
+  const maxFontScale = useMaxNoticeFontScale();
   const Container = onPress ? Touchable : View;
   const backgroundColor = tone === 'textSecondary' ? colors.control : getTint(colors[tone]);
   const buttonLabel = [title, message, count].filter((part) => part !== undefined).join(', ');
@@ -43,12 +45,16 @@ export function Notice({
       <Icon name={icon} color={tone} />
       <View style={styles.content}>
         {title !== undefined && (
-          <AppText variant="bodyStrong" color={tone === 'textSecondary' ? 'text' : tone}>
+          <AppText
+            variant="bodyStrong"
+            color={tone === 'textSecondary' ? 'text' : tone}
+            maxFontSizeMultiplier={maxFontScale}
+          >
             {title}
           </AppText>
         )}
         {message !== undefined && (
-          <AppText variant="secondary" color="text">
+          <AppText variant="secondary" color="text" maxFontSizeMultiplier={maxFontScale}>
             {message}
           </AppText>
         )}

@@ -1,7 +1,7 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { createThemedStyles, GUTTER } from '../theme';
+import { FixedFooter } from './FixedFooter';
 import { useBottomInset } from './useBottomInset';
 
 const FOOTER_PADDING = 10;
@@ -32,9 +32,12 @@ export function ScreenContent({ children, footer }: ScreenContentProps) {
           offset={{ opened: bottomInset - FOOTER_PADDING }}
           style={[styles.footer, { paddingBottom: bottomInset }]}
         >
-          <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)} style={styles.footerContent}>
+          <FixedFooter
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={styles.footerContent}
+          >
             {footer}
-          </View>
+          </FixedFooter>
         </KeyboardStickyView>
       )}
     </>

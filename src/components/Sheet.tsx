@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, GUTTER, RADIUS } from '../theme';
 import { AppText } from './AppText';
+import { FixedFooter } from './FixedFooter';
 import { IconButton } from './IconButton';
 import { Portal } from './Portal';
 import { useBottomMargin } from './useBottomInset';
@@ -80,7 +81,7 @@ function SheetPanel({ title, onClose, footer, isFullHeight, children }: SheetPro
             {children}
           </ScrollView>
         )}
-        {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+        {footer !== undefined && <FixedFooter style={styles.footer}>{footer}</FixedFooter>}
       </Animated.View>
     </KeyboardAvoidingView>
   );

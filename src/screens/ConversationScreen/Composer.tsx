@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { ErrorNotice } from '../../components/ErrorNotice';
+import { FixedFooter } from '../../components/FixedFooter';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useBottomInset } from '../../components/useBottomInset';
@@ -62,7 +63,7 @@ export function Composer({ target, onEnqueue }: ComposerProps) {
   }
 
   return (
-    <View style={[styles.composer, { paddingBottom }]}>
+    <FixedFooter style={[styles.composer, { paddingBottom }]}>
       <ErrorNotice error={isTooLong ? 'message_too_long' : sendError} />
       <View style={styles.composerRow}>
         <View style={styles.inputBox}>
@@ -88,6 +89,6 @@ export function Composer({ target, onEnqueue }: ComposerProps) {
           <Icon name="send" size={20} color={canSend ? 'onPrimary' : 'textSecondary'} />
         </Touchable>
       </View>
-    </View>
+    </FixedFooter>
   );
 }

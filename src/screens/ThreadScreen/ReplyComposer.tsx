@@ -1,11 +1,11 @@
 import { replyFormSchema } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { AuthorNameNotice } from '../../components/community/AuthorNameNotice';
 import { PostField } from '../../components/community/PostField';
 import { usePostSubmission } from '../../components/community/usePostSubmission';
 import { ErrorNotice } from '../../components/ErrorNotice';
+import { FixedFooter } from '../../components/FixedFooter';
 import { useBottomInset } from '../../components/useBottomInset';
 import { useUnsentText } from '../../hooks/useUnsentText';
 import { useStyles } from './styles';
@@ -31,7 +31,7 @@ export function ReplyComposer({ threadId, onPublished }: ReplyComposerProps) {
   });
 
   return (
-    <View style={[styles.composer, { paddingBottom }]}>
+    <FixedFooter style={[styles.composer, { paddingBottom }]}>
       {!hasAuthorName && <AuthorNameNotice />}
       <ErrorNotice error={error} />
       <PostField
@@ -54,6 +54,6 @@ export function ReplyComposer({ threadId, onPublished }: ReplyComposerProps) {
           />
         }
       />
-    </View>
+    </FixedFooter>
   );
 }

@@ -49,6 +49,6 @@ export function ListRow({ title, description, icon, color, onPress, isSelected, 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 2 },
-  tappableRow: { minHeight: 48 },
+  tappableRow: { minHeight: 48, paddingVertical: 6 },
   text: { flex: 1 },
 });

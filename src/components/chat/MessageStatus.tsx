@@ -19,13 +19,13 @@ export function getUnsentStatus(item: UnsentMessage, isOnline: boolean): UnsentS
 }
 
 /** Replaces the time of a message that is still in the outbox. */
-export function MessageStatus({ status }: { status: UnsentStatus }) {
+export function MessageStatus({ status, maxFontScale }: { status: UnsentStatus; maxFontScale?: number }) {
   const { t } = useTranslation('chat');
   const { icon, tone } = STATUS_STYLES[status];
   return (
     <View style={styles.status}>
       <Icon name={icon} size={14} color={tone} />
-      <AppText variant="caption" color={tone}>
+      <AppText variant="caption" color={tone} maxFontSizeMultiplier={maxFontScale}>
         {t(`statuses.${status}`)}
       </AppText>
     </View>

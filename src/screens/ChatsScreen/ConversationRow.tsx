@@ -16,6 +16,9 @@ import { useShortDateFormatter } from '../../hooks/formatters/useShortDateFormat
 import { useFormatters } from '../../i18n/useFormatters';
 import { styles } from './styles';
 
+/** The time, or the status that replaces it, takes its width from the title. */
+const MAX_TIME_FONT_SCALE = 1.4;
+
 interface ConversationRowProps {
   conversation: Conversation;
   lastMessage: Message | null;
@@ -73,9 +76,13 @@ export const ConversationRow = memo(function ConversationRow({
             {title}
           </AppText>
           {status ? (
-            <MessageStatus status={status} />
+            <MessageStatus status={status} maxFontScale={MAX_TIME_FONT_SCALE} />
           ) : (
-            <AppText variant="caption" color={unreadCount > 0 ? 'primary' : undefined} maxFontSizeMultiplier={1.4}>
+            <AppText
+              variant="caption"
+              color={unreadCount > 0 ? 'primary' : undefined}
+              maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+            >
               {timeLabel}
             </AppText>
           )}

@@ -73,7 +73,7 @@ function GroupDetails({ group }: { group: Conversation }) {
     <ScreenContent>
       <View style={styles.summary}>
         <Avatar icon="account-group" size={72} />
-        <AppText role="heading" variant="title" style={styles.title}>
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.6} style={styles.title}>
           {getTitle(group)}
         </AppText>
       </View>

@@ -38,7 +38,7 @@ function PaymentDetails({ payment }: { payment: Payment }) {
   return (
     <ScreenContent>
       <Card style={styles.summary}>
-        <AppText variant="display" style={styles.centeredText}>
+        <AppText variant="display" maxFontSizeMultiplier={1.4} style={styles.centeredText}>
           {formatMoney(payment.amount, payment.currency)}
         </AppText>
         <AppText style={styles.centeredText}>{payment.patientName || t('common:patient')}</AppText>

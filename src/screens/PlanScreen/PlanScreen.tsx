@@ -49,7 +49,7 @@ export function PlanScreen({ route, navigation }: ScreenProps<'Plan'>) {
       />
       {plan ? (
         <ScreenContent footer={footer}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="title" maxFontSizeMultiplier={1.6}>
             {plan.title || t('title')}
           </AppText>
           <PlanStatus plan={plan} />

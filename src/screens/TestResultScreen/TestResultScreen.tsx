@@ -83,7 +83,7 @@ export function TestResultScreen({ navigation, route }: ScreenProps<'TestResult'
       {testResult ? (
         <ScreenContent footer={footer}>
           <View style={styles.heading}>
-            <AppText role="heading" variant="title">
+            <AppText role="heading" variant="title" maxFontSizeMultiplier={1.6}>
               {testResult.name || t('title')}
             </AppText>
             <AppText variant="secondary">{formatDate(testResult.takenOn)}</AppText>

@@ -13,7 +13,7 @@ export function TestValueRow({ testValue }: { testValue: TestValue }) {
     <View accessible style={styles.valueRow}>
       <View style={styles.line}>
         {name !== '' && <AppText style={styles.text}>{name}</AppText>}
-        <AppText variant="bodyStrong" style={styles.text}>
+        <AppText variant="bodyStrong" style={[styles.text, name !== '' && styles.value]}>
           {value}
           {unit !== '' && <AppText variant="secondary"> {unit}</AppText>}
         </AppText>

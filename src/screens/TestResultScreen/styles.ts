@@ -12,4 +12,6 @@ export const styles = StyleSheet.create({
     columnGap: 12,
   },
   text: { flexShrink: 1 },
+  // The margin keeps a value that wraps under its name in the column of the other values.
+  value: { marginLeft: 'auto' },
 });

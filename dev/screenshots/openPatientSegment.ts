@@ -6,5 +6,7 @@ export async function openPatientSegment(context: TourContext, patientName: stri
   await pressControl(t('common:tabs.Patients'), 'tab');
   await fillField(t('patients:search.label'), patientName);
   await page.getByRole('button', { name: new RegExp(`^${patientName}`) }).click();
+  // Until the file is open, "Payments" matches the tab bar.
+  await page.getByRole('heading', { name: patientName }).waitFor();
   await pressControl(t(`patientFile:segments.${segment}`), 'tab');
 }

@@ -40,5 +40,12 @@ export const tour: Tour = {
     await pressControl(t('booking:submit'));
     await waitForText(t('errors:offline'));
     await saveScreenshot('booking-offline');
+
+    await page.context().setOffline(false);
+    await pressControl(`${t('common:patient')}, `);
+    await page.getByLabel(t('patients:search.label')).last().fill('Víctor');
+    await pressControl('Víctor Almeida');
+    await waitForText(t('booking:patientArchived'));
+    await saveScreenshot('booking-archived');
   },
 };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
+import { handleMeasurementWrite } from '../../functions/src/clinicalFile/handleMeasurementWrite';
 import { syncMeasurementSeries } from '../../functions/src/clinicalFile/syncMeasurementSeries';
 import { createDocument, firestore, readDocument } from '../support/admin';
 import { setUpIsolatedProject } from '../support/setUpIsolatedProject';
@@ -8,9 +9,9 @@ import { waitUntil } from '../support/waitUntil';
 const TAKEN_AT = Date.UTC(2026, 2, 1, 9);
 const MEASUREMENT = { patientId: 'patient', takenAt: Timestamp.fromMillis(TAKEN_AT), weightKg: 70 };
 
-describe('syncMeasurementSeries', () => {
-  const project = setUpIsolatedProject();
+const project = setUpIsolatedProject();
 
+describe('syncMeasurementSeries', () => {
   async function deriveSeries(documents) {
     await project.resetDocuments(documents);
     await syncMeasurementSeries(project.connection, 'patient');
@@ -48,6 +49,18 @@ describe('syncMeasurementSeries', () => {
 
     expect(series).toBeUndefined();
   });
+});
+
+test('rebuilds the series once for the events of one import', async () => {
+  const { firestore } = project.connection;
+  await project.resetDocuments({ 'measurements/first': MEASUREMENT, 'measurements/second': MEASUREMENT });
+  const before = await firestore.doc('measurements/absent').get();
+  const importedDocuments = (await firestore.collection('measurements').get()).docs;
+  const transactionSpy = jest.spyOn(firestore, 'runTransaction');
+
+  for (const after of importedDocuments) await handleMeasurementWrite({ firestore }, { before, after });
+
+  expect(transactionSpy).toHaveBeenCalledTimes(1);
 });
 
 describe('the measurement trigger', () => {

@@ -1,13 +1,15 @@
 import { DAY_MS, LIMITS } from '@sorrel/domain';
 import { CONTENT_RIGHT } from '../../functions/src/reports/pdfTheme';
-import { createDocument, firestore } from '../support/admin';
+import { createDocument, readDocument } from '../support/admin';
 import { createApi } from '../support/createApi';
 import { createSyncedPractice } from '../support/createSyncedPractice';
 import { extractPdfPages } from '../support/extractPdfPages';
+import { setUpIsolatedProject } from '../support/setUpIsolatedProject';
 
 // 00:30 on 2 March in the practice's time zone, Europe/Madrid.
 const NOW = Date.parse('2027-03-01T23:30Z');
 
+const isolatedProject = setUpIsolatedProject();
 let practice;
 let patient;
 let api;
@@ -33,18 +35,20 @@ async function renderPlan(fields, language = 'en') {
   return parsePdf(await api.createPlanPdf({ planId: plan.id, language }));
 }
 
+/** Runs in the isolated project, because each measurement would otherwise queue a trigger. */
 async function renderProgress(measurements, language = 'en') {
-  const patientId = (await practice.createPatient()).id;
-  const batch = firestore.batch();
-  for (const { takenAt, ...values } of measurements) {
-    batch.create(firestore.collection('measurements').doc(), {
-      patientId,
-      takenAt: practice.toTimestamp(takenAt),
-      ...values,
-    });
+  const { practiceId, owner, toTimestamp } = practice;
+  const patientId = patient.id;
+  const documents = {};
+  for (const path of [`practices/${practiceId}`, `memberships/${owner.membershipId}`, `patients/${patientId}`]) {
+    documents[path] = await readDocument(path);
   }
-  await batch.commit();
-  return parsePdf(await api.createProgressPdf({ patientId, language }));
+  for (const [index, { takenAt, ...values }] of measurements.entries()) {
+    documents[`measurements/${index}`] = { patientId, takenAt: toTimestamp(takenAt), ...values };
+  }
+  await isolatedProject.resetDocuments(documents);
+  const isolatedApi = createApi(owner.id, { ...isolatedProject.connection, clock: { getNow: () => NOW } });
+  return parsePdf(await isolatedApi.createProgressPdf({ patientId, language }));
 }
 
 describe('createPlanPdf', () => {

@@ -10,12 +10,11 @@ import {
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import type { ServerContext } from '../core/context';
 import { defineCallable } from '../core/defineCallable';
-import { isValidId } from '../core/isValidId';
 import { archivePlan } from './archivePlan';
+import { handleMeasurementWrite } from './handleMeasurementWrite';
 import { saveMeasurement } from './saveMeasurement';
 import { savePlan } from './savePlan';
 import { saveTestResult } from './saveTestResult';
-import { syncMeasurementSeries } from './syncMeasurementSeries';
 import { updateHistorySection } from './updateHistorySection';
 import { voidMeasurement } from './voidMeasurement';
 import { voidTestResult } from './voidTestResult';
@@ -29,10 +28,9 @@ export function createClinicalFileFunctions(context: ServerContext) {
     voidTestResult: defineCallable(context, voidTestResultRequestSchema, voidTestResult),
     savePlan: defineCallable(context, savePlanRequestSchema, savePlan),
     archivePlan: defineCallable(context, archivePlanRequestSchema, archivePlan),
-    syncMeasurement: onDocumentWritten({ document: 'measurements/{measurementId}', retry: true }, async ({ data }) => {
-      // The ids differ when another product moves a measurement to a different patient.
-      const patientIds = new Set<string>([data?.before.get('patientId'), data?.after.get('patientId')]);
-      await Promise.all([...patientIds].filter(isValidId).map((id) => syncMeasurementSeries(context, id)));
-    }),
+    syncMeasurement: onDocumentWritten(
+      { document: 'measurements/{measurementId}', retry: true },
+      ({ data }) => data && handleMeasurementWrite(context, data),
+    ),
   };
 }

@@ -10,6 +10,8 @@ module.exports = class AppEnvironment extends TestEnvironment {
     await super.setup();
     this.global.XMLHttpRequest = LoopbackXmlHttpRequest;
     this.global.fetch = createLoopbackFetch(this.global.fetch);
+    // React's development build captures a stack trace for every element, and Jest raises the limit to 100 frames.
+    this.global.Error.stackTraceLimit = 10;
 
     // The SDK and react-query leave timers that would fire after the module registry is gone.
     for (const functionName of ['setTimeout', 'setInterval']) {

@@ -18,6 +18,8 @@ const EMULATOR_ENVIRONMENT = {
   // The Functions emulator starts one process per concurrent invocation; its default of 50 exhausts memory.
   FUNCTIONS_EMULATOR_PARALLEL: '4',
   FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+  // In a run of a few minutes, the JVM's optimizing compiler uses more CPU time than it saves.
+  JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
 };
 
 /**

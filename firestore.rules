@@ -1,7 +1,8 @@
 rules_version = '2';
 
 // Whatever no `allow` statement grants is denied. That covers every client write to a practice's shared records, and
-// all access to communityMembers, communityReports, signInCodes, media, processedMessages and draftTombstones.
+// all access to communityMembers, communityReports, signInCodes, media, uploadLeases, processedMessages and
+// draftTombstones.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isSignedIn() {

@@ -47,6 +47,7 @@ const ACCESS_TABLE = {
   signInCodes: {},
   media: {},
   chunks: {},
+  uploadLeases: {},
   draftTombstones: {},
   processedMessages: {},
   undeclaredCollection: {},

@@ -78,6 +78,7 @@ export function buildAccessFixtures(userId, authorId = userId) {
     signInCodes: buildFixture(`signInCodes/${id}`, { userId }, ['userId']),
     media: buildFixture(`media/${id}`, { practiceId, uploaderId: userId }, ['practiceId', 'uploaderId']),
     chunks: buildFixture(`media/${id}/chunks/0`, { index: 0 }),
+    uploadLeases: buildFixture(`uploadLeases/${id}`, {}),
     draftTombstones: buildFixture(`draftTombstones/discarded_${userId}`, { revision: 1, saveReceipts: [] }),
     processedMessages: buildFixture(`conversations/${id}/processedMessages/${id}`, {}, [], { userId }),
     undeclaredCollection: buildFixture(`undeclaredCollection/${id}`, { practiceId, userId }, ['practiceId', 'userId']),

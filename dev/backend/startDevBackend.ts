@@ -7,6 +7,9 @@ import { ROOT_DIRECTORY } from './paths';
 import { startBackend } from './startBackend';
 import { waitForTriggers } from './waitForTriggers';
 
+/** Matches the CLI's informational lines and the functions' debug entries. */
+const ROUTINE_LINE_PATTERN = /^i {2}|"severity":"DEBUG"/;
+
 /** Starts and seeds the backend on the ports of firebase.dev.json. It prints mail, warnings and function logs. */
 export async function startDevBackend(registerStop: (stop: () => unknown) => void): Promise<void> {
   let isReady = false;
@@ -14,7 +17,7 @@ export async function startDevBackend(registerStop: (stop: () => unknown) => voi
   const stopBackend = await startBackend(ROOT_DIRECTORY, {
     onMail: ({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}`),
     onLogLine(line) {
-      if (isReady && !stripVTControlCharacters(line).startsWith('i  ')) console.log(line);
+      if (isReady && !ROUTINE_LINE_PATTERN.test(stripVTControlCharacters(line))) console.log(line);
     },
   });
   registerStop(stopBackend);

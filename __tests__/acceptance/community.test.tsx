@@ -176,6 +176,7 @@ describe('replies', () => {
         .UNSAFE_getAllByType(FlatList)
         .at(-1)
         .props.data.map(({ body }) => body);
+    await waitFor(() => expect(listLoadedBodies()).toEqual(bodies));
 
     await sendReply('Latest');
     await waitUntil(async () => expect(await listReplies(thread)).toHaveLength(PAGE_SIZE + 1));

@@ -45,10 +45,12 @@ describe('measurement list and indicators', () => {
   });
 
   test('hides the indicators, and keeps the entries, once the patient is marked as pregnant', async () => {
-    const { patientId } = await openMeasurements([AUGUST_ENTRY, DECEMBER_ENTRY]);
+    const { owner, patientId } = await createMeasuredPatient([AUGUST_ENTRY, DECEMBER_ENTRY]);
+    await createDocument('medicalHistories', { id: patientId, patientId });
+    await openSegment(owner, 'Measurements');
     await screen.findByText('Indicators');
 
-    await createDocument('medicalHistories', { id: patientId, patientId, pregnant: true });
+    await firestore.doc(`medicalHistories/${patientId}`).update({ pregnant: true });
 
     await waitFor(() => expect(screen.queryByText(/Indicators|Overweight|GLIM|kcal/)).not.toBeOnTheScreen());
     expect(screen.getByText('72.4 kg')).toBeVisible();

@@ -1,5 +1,5 @@
 import { signInWithEmailAndPassword, signOut } from 'firebase/auth';
-import { setLogLevel } from 'firebase/firestore';
+import { doc, getDocFromServer, setLogLevel } from 'firebase/firestore';
 import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
 import { createFakePushGateway } from '../../dev/fakes/createFakePushGateway';
 import { createFirestorePushGateway } from '../../functions/src/notifications/createFirestorePushGateway';
@@ -37,13 +37,19 @@ function listPendingMessages() {
   return listDocuments(buildPushMessagesPath());
 }
 
+/** Resolves once the server has added the gateway's listener: it answers the requests of one stream in order. */
+async function registerDevice(gateway) {
+  await gateway.register(TOKEN);
+  await getDocFromServer(doc(client.dependencies.backend.firestore, `users/${user.id}`));
+}
+
 describe.each(['fake', 'Firestore'])('the PushGateway contract: %s gateway', (implementation) => {
   let gateway, sender;
 
   beforeEach(async () => {
     gateway = implementation === 'fake' ? createFakePushGateway(device, user.id) : client.dependencies.pushGateway;
     sender = implementation === 'fake' ? gateway : firestoreSender;
-    await gateway.register(TOKEN);
+    await registerDevice(gateway);
   });
 
   async function deliverPush(kind, opaqueId) {
@@ -90,7 +96,7 @@ describe.each(['fake', 'Firestore'])('the PushGateway contract: %s gateway', (im
     await gateway.unregister();
     await sender.send(user.id, 'message', 'event-2');
 
-    await gateway.register(TOKEN);
+    await registerDevice(gateway);
     await deliverPush('message', 'event-3');
 
     expect(listDisplayedIds()).toEqual(['event-3']);
@@ -98,7 +104,7 @@ describe.each(['fake', 'Firestore'])('the PushGateway contract: %s gateway', (im
 });
 
 describe('the Firestore gateway', () => {
-  beforeEach(() => client.dependencies.pushGateway.register(TOKEN));
+  beforeEach(() => registerDevice(client.dependencies.pushGateway));
 
   /** Ends the process and starts another that renders nothing, as the system does for a background fetch. */
   async function relaunchInBackground() {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@sorrel/domain';
+import { screen } from '@testing-library/react-native';
 import { Timestamp } from 'firebase-admin/firestore';
 import { createDocument, firestore, listDocuments } from './admin';
 import { createSyncedPractice } from './createSyncedPractice';
@@ -68,6 +69,7 @@ export async function renderColleagueThread() {
   const [user, thread] = await Promise.all([createCommunityMember(), createThread()]);
   const app = await renderApp({ user });
   await openThread(thread);
+  await screen.findByText('No replies yet');
   return { app, user, thread };
 }
 

@@ -8,8 +8,8 @@ import { createDeviceBackend } from '../../src/dependencies/createDeviceBackend'
 import { startNetworkProxy } from './startNetworkProxy';
 import { testBackend } from './testBackend';
 
-// Under CPU load an emulator occasionally fails a request, or sends a listener event that fails an assertion in the SDK.
-// The first failure is printed, so a test that often needs its retry is visible.
+// On the Firestore emulator, a listener can miss a write that commits while the listener is being added or during
+// another test's commit. The first failure is printed, so a test that often needs its retry is visible.
 jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
 /**

@@ -40,6 +40,7 @@ const commonOptions = {
 module.exports = {
   testTimeout: 90_000,
   maxWorkers: 3,
+  testSequencer: '<rootDir>/__tests__/support/ProjectSequencer.js',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {

@@ -40,7 +40,6 @@ const commonOptions = {
 module.exports = {
   testTimeout: 90_000,
   maxWorkers: 3,
-  testSequencer: '<rootDir>/__tests__/support/ProjectSequencer.js',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildMembershipId, DAY_MS, DEFAULT_PERMISSIONS } from '@sorrel/domain';
-import { getFirestore, Timestamp } from 'firebase-admin/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
+import { getEmulatorFirestore } from '../../dev/backend/getEmulatorFirestore';
 import { createFakePushGateway } from '../../dev/functions/createFakePushGateway';
 import { processMessage } from '../../functions/src/chat/processMessage';
 import { notifyBooking } from '../../functions/src/notifications/notifyBooking';
@@ -22,7 +23,7 @@ let firestore, context;
 
 // Triggers observe only the default database. In a database of its own, a test controls every delivery.
 beforeEach(async () => {
-  firestore = getFirestore(auth.app, `test-${randomUUID()}`);
+  firestore = getEmulatorFirestore(auth.app, `test-${randomUUID()}`);
   context = createServerContext({ firestore, pushGateway: createFakePushGateway() });
   const batch = firestore.batch();
   for (const [userId, fields] of Object.entries(MEMBERS)) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
+import { getEmulatorFirestore } from '../../dev/backend/getEmulatorFirestore';
 import { LOOPBACK_HOST } from '../../dev/emulatorSettings';
 // Sets the environment variables that direct the Admin SDK to the emulators.
 import './admin';
@@ -11,7 +11,7 @@ import { testBackend } from './testBackend';
 export function setUpIsolatedProject() {
   const projectId = `demo-isolated-${randomUUID().slice(0, 8)}`;
   const app = initializeApp({ projectId }, projectId);
-  const firestore = getFirestore(app);
+  const firestore = getEmulatorFirestore(app);
   const emulatorUrl = `http://${LOOPBACK_HOST}:${testBackend.ports.firestore}`;
   const documentsPath = `v1/projects/${projectId}/databases/(default)/documents`;
 

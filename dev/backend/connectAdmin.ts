@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
-import { getFirestore, type Firestore } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 import { LOOPBACK_HOST, PROJECT_ID, type EmulatorPorts } from '../emulatorSettings';
+import { getEmulatorFirestore } from './getEmulatorFirestore';
 
 export interface AdminConnection {
   auth: Auth;
@@ -15,5 +16,5 @@ export function connectAdmin(ports: EmulatorPorts): AdminConnection {
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.auth}`;
   process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.firestore}`;
   const app = initializeApp({ projectId: PROJECT_ID }, randomUUID());
-  return { auth: getAuth(app), firestore: getFirestore(app) };
+  return { auth: getAuth(app), firestore: getEmulatorFirestore(app) };
 }

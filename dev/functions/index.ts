@@ -1,14 +1,14 @@
 import { systemClock } from '@sorrel/domain';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createFirestorePushGateway } from '../../functions/src/notifications/createFirestorePushGateway';
 import { createSmtpMailer } from '../../functions/src/signIn/createSmtpMailer';
+import { getEmulatorFirestore } from '../backend/getEmulatorFirestore';
 import { LOOPBACK_HOST } from '../emulatorSettings';
 
 const app = initializeApp();
-const firestore = getFirestore(app);
+const firestore = getEmulatorFirestore(app);
 
 export = createFunctions({
   firestore,

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Dependencies that Jest resolves to plain ES modules. esbuild converts them much faster than Babel does.
 const ES_MODULE_PACKAGES = [
   '@?firebase',
@@ -39,7 +41,7 @@ const commonOptions = {
 
 module.exports = {
   testTimeout: 90_000,
-  maxWorkers: 3,
+  maxWorkers: Math.min(3, availableParallelism()),
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {

@@ -10,6 +10,7 @@ export interface TourContext {
   /** Taps the first visible control whose accessible name contains `name`. */
   pressControl(name: string, role?: 'button' | 'tab' | 'radio' | 'checkbox'): Promise<void>;
   fillField(label: string, text: string): Promise<void>;
+  searchPatients(text: string): Promise<void>;
   waitForText(text: string): Promise<void>;
   /** Waits for animations to end and saves `name`.png. */
   saveScreenshot(name: string): Promise<void>;

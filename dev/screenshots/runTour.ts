@@ -21,15 +21,24 @@ export interface TourSettings {
 }
 
 const ANIMATION_DURATION_MS = 500;
+/** Longer than the search field's debounce, which replaces the rows and so cancels a click in progress. */
+const SEARCH_DELAY_MS = 800;
 const BUNDLE_TIMEOUT_MS = 600_000;
 
 function createTourContext(page: Page, { admin, variant, outputDirectory }: TourSettings): TourContext {
+  const t = createI18n(variant.language).t as TourContext['t'];
+  const fillField = (label: string, text: string) => page.getByRole('textbox', { name: label }).first().fill(text);
+
   return {
     page,
     admin,
-    t: createI18n(variant.language).t as TourContext['t'],
+    t,
     pressControl: (name, role = 'button') => page.getByRole(role, { name }).first().click(),
-    fillField: (label, text) => page.getByRole('textbox', { name: label }).first().fill(text),
+    fillField,
+    async searchPatients(text) {
+      await fillField(t('patients:search.label'), text);
+      await page.waitForTimeout(SEARCH_DELAY_MS);
+    },
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
     async saveScreenshot(name) {
       await page.waitForTimeout(ANIMATION_DURATION_MS);

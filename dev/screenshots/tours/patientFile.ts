@@ -2,9 +2,9 @@ import type { Tour } from '../Tour';
 
 export const tour: Tour = {
   login: 'owner',
-  async run({ page, t, pressControl, fillField, waitForText, saveScreenshot }) {
+  async run({ page, t, pressControl, searchPatients, waitForText, saveScreenshot }) {
     async function openPatientFile(name: string) {
-      await fillField(t('patients:search.label'), name);
+      await searchPatients(name);
       await pressControl(name);
       await waitForText(t('history:sections.conditions'));
     }

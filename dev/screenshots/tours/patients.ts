@@ -4,9 +4,7 @@ const MAX_SCROLL_COUNT = 200;
 
 export const tour: Tour = {
   login: 'owner',
-  async run({ page, admin, t, pressControl, fillField, waitForText, saveScreenshot }) {
-    const searchPatients = (text: string) => fillField(t('patients:search.label'), text);
-
+  async run({ page, admin, t, pressControl, fillField, searchPatients, waitForText, saveScreenshot }) {
     await pressControl(t('common:tabs.Patients'), 'tab');
     await waitForText('Álex Moreno');
     await saveScreenshot('patients-list');

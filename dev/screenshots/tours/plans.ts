@@ -1,7 +1,7 @@
 import type { Tour, TourContext } from '../Tour';
 
-async function openPlans({ t, pressControl, fillField }: TourContext, patientName: string) {
-  await fillField(t('patients:search.label'), patientName);
+async function openPlans({ t, pressControl, searchPatients }: TourContext, patientName: string) {
+  await searchPatients(patientName);
   await pressControl(patientName);
   await pressControl(t('patientFile:segments.plans'), 'tab');
 }

@@ -14,10 +14,10 @@ async function chooseFile({ page, t, pressControl }: TourContext, buffer: Buffer
 export const tour: Tour = {
   login: 'owner',
   async run(context) {
-    const { page, t, pressControl, fillField, waitForText, saveScreenshot } = context;
+    const { page, t, pressControl, fillField, searchPatients, waitForText, saveScreenshot } = context;
 
     async function openTests(patientName: string) {
-      await fillField(t('patients:search.label'), patientName);
+      await searchPatients(patientName);
       await pressControl(patientName);
       await pressControl(t('patientFile:segments.tests'), 'tab');
     }

@@ -1,10 +1,5 @@
+import { openPatientSegment } from '../openPatientSegment';
 import type { Tour, TourContext } from '../Tour';
-
-async function openPlans({ t, pressControl, searchPatients }: TourContext, patientName: string) {
-  await searchPatients(patientName);
-  await pressControl(patientName);
-  await pressControl(t('patientFile:segments.plans'), 'tab');
-}
 
 /** Uses a temporary plan, so that the seeded ones stay unchanged. */
 async function captureConflict(context: TourContext) {
@@ -13,7 +8,7 @@ async function captureConflict(context: TourContext) {
   const title = t('plans:title');
   await reference.set({ patientId: 'linh-nguyen', title, startDate: '2026-01-05', state: 'active' });
   try {
-    await openPlans(context, 'Linh Nguyễn');
+    await openPatientSegment(context, 'Linh Nguyễn', 'plans');
     await pressControl(title);
     await pressControl(t('common:actions.edit'));
     await fillField(t('plans:fields.goals'), 'Two portions of vegetables a day.');
@@ -34,10 +29,9 @@ export const tour: Tour = {
   login: 'owner',
   async run(context) {
     const { page, t, pressControl, waitForText, saveScreenshot } = context;
-    await pressControl(t('common:tabs.Patients'), 'tab');
     await captureConflict(context);
 
-    await openPlans(context, 'Lucía Fernández');
+    await openPatientSegment(context, 'Lucía Fernández', 'plans');
     await waitForText('Mediterranean plan');
     await saveScreenshot('plans-list');
 

@@ -1,3 +1,4 @@
+import { openPatientSegment } from '../openPatientSegment';
 import type { Tour, TourContext } from '../Tour';
 
 const DENIED_RESPONSE = {
@@ -14,21 +15,14 @@ async function chooseFile({ page, t, pressControl }: TourContext, buffer: Buffer
 export const tour: Tour = {
   login: 'owner',
   async run(context) {
-    const { page, t, pressControl, fillField, searchPatients, waitForText, saveScreenshot } = context;
+    const { page, t, pressControl, fillField, waitForText, saveScreenshot } = context;
 
-    async function openTests(patientName: string) {
-      await searchPatients(patientName);
-      await pressControl(patientName);
-      await pressControl(t('patientFile:segments.tests'), 'tab');
-    }
-
-    await pressControl(t('common:tabs.Patients'), 'tab');
-    await openTests('Amara Okafor');
+    await openPatientSegment(context, 'Amara Okafor', 'tests');
     await waitForText(t('tests:empty.title'));
     await saveScreenshot('tests-empty');
     await pressControl(t('common:actions.back'));
 
-    await openTests('Lucía Fernández');
+    await openPatientSegment(context, 'Lucía Fernández', 'tests');
     await pressControl('Lipid panel');
     await waitForText('Triglycerides');
     await saveScreenshot('tests-detail');

@@ -1,10 +1,13 @@
 import { LOOPBACK_HOST, PROJECT_ID } from '../emulatorSettings';
 
 /** Matches a session id in a request's URL or in the response that opens the session. */
-const SESSION_ID_PATTERN = /(?:&SID=|\["c",")([^&\s"]+)/;
+export const SESSION_ID_PATTERN = /(?:&SID=|\["c",")([^&\s"]+)/;
 const TARGET_ID_PATTERN = /targetId%22%3A(\d+)/g;
 const MAX_MESSAGE_COUNT = 200;
 const DATABASE_NAME = `projects/${PROJECT_ID}/databases/(default)`;
+
+/** Matches the request that opens a session. It adds listeners, and only its response contains the session id. */
+export const HANDSHAKE_PATTERN = /\/Listen\/channel\?\S*&CVER=/;
 
 /** Matches the SDK's request to end a session. Block it, because an ended session's listeners cannot be removed. */
 export const TERMINATION_PATTERN = /TYPE=terminate/;
@@ -42,12 +45,12 @@ export function createChannelTracker(firestorePort: number) {
       if (sessionId) sessionIds.add(decodeURIComponent(sessionId));
       for (const match of text.matchAll(TARGET_ID_PATTERN)) targetIds.add(Number(match[1]));
     },
-    async terminateChannels(): Promise<void> {
+    /** Leaves the sessions open, because ending one discards the removals that the emulator has not yet processed. */
+    async removeListeners(): Promise<void> {
       for (const sessionId of sessionIds) {
         const sessionUrl = `${channelUrl}?VER=8&SID=${encodeURIComponent(sessionId)}&RID=999999&AID=0`;
         for (const body of buildRemovalBodies(targetIds))
           await (await fetch(sessionUrl, { method: 'POST', body })).text();
-        await (await fetch(`${sessionUrl}&TYPE=terminate`)).text();
       }
     },
   };

@@ -85,6 +85,6 @@ export async function runTour(name: string, tour: Tour, settings: TourSettings):
     errorMessages.push(String(error));
   }
   await page.close();
-  await channelTracker.terminateChannels();
+  await channelTracker.removeListeners();
   if (errorMessages.length > 0) throw new Error(errorMessages.join('\n'));
 }

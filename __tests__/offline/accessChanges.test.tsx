@@ -5,6 +5,7 @@ import { auth, firestore } from '../support/admin';
 import { APPOINTMENT_NAME, expectFieldValue, NOTES_LABEL, startRecording } from '../support/consultations';
 import { createSyncedPractice } from '../support/createSyncedPractice';
 import { fillField, findField, pressButton, selectOption, selectTab } from '../support/userActions';
+import { flushSnapshots } from './support/flushSnapshots';
 import {
   NOTE_TEXT,
   openFile,
@@ -125,6 +126,7 @@ describe('memberships', () => {
     await writeUnsentNote(app);
 
     await firestore.doc(`memberships/${author.membershipId}`).delete();
+    await flushSnapshots(app.dependencies.backend);
 
     await screen.findByRole('heading', { name: 'No practice yet' });
     await waitForEvictedText(device, author, 'Lucía');

@@ -126,13 +126,23 @@ describe('memberships', () => {
     await writeUnsentNote(app);
 
     await firestore.doc(`memberships/${author.membershipId}`).delete();
-    await flushSnapshots(app.dependencies.backend);
 
     await screen.findByRole('heading', { name: 'No practice yet' });
     await waitForEvictedText(device, author, 'Lucía');
+    await flushSnapshots(app.dependencies.backend);
     await createMember('associate', { user: author });
     app.setNetworkMode('connected');
     await expectStored({ notes: NOTE_TEXT });
+  });
+
+  test('losing one of two memberships opens the other practice', async () => {
+    const { device, author } = await renderPrefetchedAgenda('associate');
+    await joinSecondPractice(device, author);
+
+    await firestore.doc(`memberships/${author.membershipId}`).delete();
+
+    expect(await screen.findByText('Hillview Sports Clinic')).toBeOnTheScreen();
+    await waitForEvictedText(device, author, 'Lucía');
   });
 });
 

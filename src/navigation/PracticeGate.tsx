@@ -2,7 +2,7 @@ import type { Membership } from '@sorrel/domain';
 import { useCallback, useEffect, useMemo, type PropsWithChildren } from 'react';
 import { PracticeContext, type ActivePractice } from '../auth/PracticeContext';
 import { useSession } from '../auth/SessionProvider';
-import { useOwnMemberships } from '../auth/useOwnMemberships';
+import { evictOwnMembership, useOwnMemberships } from '../auth/useOwnMemberships';
 import { USER_STORAGE_NAMES } from '../constants/storageNames';
 import { useMembershipPractice } from '../hooks/practices';
 import { useLocalFileCleanup } from '../hooks/useLocalFileCleanup';
@@ -69,12 +69,19 @@ function PracticeProvider({
   selectPractice,
   children,
 }: PropsWithChildren<Omit<ActivePractice, 'practice'>>) {
+  const { cache } = useSession();
   const practiceQuery = useMembershipPractice(membership);
   const practice = practiceQuery.data;
   const activePractice = useMemo(
     () => practice && { practice, membership, memberships, selectPractice },
     [practice, membership, memberships, selectPractice],
   );
+
+  // Every member may read the practice. The denial can precede the memberships update, which a lost connection delays.
+  const isDenied = practiceQuery.error?.reason === 'not_allowed';
+  useEffect(() => {
+    if (isDenied) evictOwnMembership(cache, membership);
+  }, [cache, isDenied, membership]);
 
   if (!activePractice) {
     return (

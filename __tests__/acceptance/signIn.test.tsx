@@ -73,6 +73,18 @@ describe('emailed code', () => {
     await expectAgenda();
   });
 
+  test('shows "Too many attempts" for the right code after five wrong ones', async () => {
+    const { email, api } = await createTestUser();
+    await renderApp();
+    const code = await requestCode(email);
+    const wrongCode = code === '000000' ? '000001' : '000000';
+    await Promise.allSettled(Array.from({ length: 5 }, () => api.verifyCode({ email, code: wrongCode })));
+
+    await fillField('Six-digit code', code);
+
+    expect(await screen.findByText(/^Too many attempts/)).toBeOnTheScreen();
+  });
+
   test('keeps a verified code usable after its token exchange fails', async () => {
     const { owner } = await createSyncedPractice();
     const app = await renderApp();

@@ -4,6 +4,7 @@ import { FlatList } from 'react-native';
 import { PAGE_SIZE } from '../../src/hooks/usePagedQuery';
 import { firestore } from '../support/admin';
 import { createSchedulePractice, findButton, queryButton, renderAgenda, TODAY } from '../support/schedule';
+import { setSystemTimeZone } from '../support/setSystemTimeZone';
 import { pressButton, selectOption, selectTab } from '../support/userActions';
 
 let practice;
@@ -36,6 +37,7 @@ describe('dates', () => {
   });
 
   test("an appointment is listed on its date and time in the practice's time zone", async () => {
+    setSystemTimeZone('America/Chicago');
     await practice.createAppointmentFor('Amara Okafor', { start: Date.parse('2027-02-01T23:30Z') });
     await renderAgenda(practice.owner, '2027-02-01T12:00');
     await screen.findByText('No appointments for this day');

@@ -1,10 +1,10 @@
-import { runInThisContext } from 'node:vm';
 import { screen, waitFor } from '@testing-library/react-native';
 import { listDocuments, readDocument } from '../support/admin';
 import { createSyncedPractice } from '../support/createSyncedPractice';
 import { createTestPractice } from '../support/createTestPractice';
 import { renderPatientFile, renderPatientList, selectMenuOption } from '../support/patientScreens';
 import { renderApp } from '../support/renderApp';
+import { setSystemTimeZone } from '../support/setSystemTimeZone';
 import { fillField, findField, pressButton, selectOption, selectTab } from '../support/userActions';
 
 const searchPatients = (text) => fillField('Search patients', text);
@@ -189,16 +189,8 @@ describe('adding', () => {
 });
 
 describe('editing', () => {
-  // Jest gives tests a copy of `process.env`, whose `TZ` has no effect on `Date`.
-  const nodeEnvironment = runInThisContext('process.env');
-  const systemTimeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
-
-  afterEach(() => {
-    nodeEnvironment.TZ = systemTimeZone;
-  });
-
   test('keeps the birth date 1990-03-01 on a phone in Buenos Aires', async () => {
-    nodeEnvironment.TZ = 'America/Argentina/Buenos_Aires';
+    setSystemTimeZone('America/Argentina/Buenos_Aires');
     expect(new Date('1990-03-01').getDate()).toBe(28);
     const { owner, createPatient } = await createSyncedPractice();
     const patient = await createPatient({ birthDate: '1990-03-01' });

@@ -1,12 +1,13 @@
 const { availableParallelism } = require('node:os');
 
-// Dependencies that Jest resolves to plain ES modules. esbuild converts them much faster than Babel does.
+// Dependencies that Jest resolves to plain ES modules or TypeScript. esbuild converts them much faster than Babel does.
 const ES_MODULE_PACKAGES = [
   '@?firebase',
   '@borewit',
   '@faker-js',
   '@formatjs',
   '@noble',
+  '@react-navigation',
   '@tokenizer',
   'brotli',
   'd3-[^/]+',
@@ -16,6 +17,9 @@ const ES_MODULE_PACKAGES = [
   'internmap',
   'linebreak',
   'p-timeout',
+  // Under Jest its own worklets run as ordinary functions. Code that calls its hooks still needs the Babel plugin.
+  'react-native-reanimated',
+  'standard-navigation',
   'strtok3',
   'token-types',
   'uint8array-extras',
@@ -24,13 +28,7 @@ const ES_MODULE_PACKAGES = [
 ].join('|');
 
 // Dependencies that contain Flow, JSX or worklets.
-const REACT_NATIVE_PACKAGES = [
-  '(@[^/]+/)?react-native[^/]*',
-  '@notifee',
-  '@react-native[^/]*',
-  '@react-navigation',
-  'standard-navigation',
-].join('|');
+const REACT_NATIVE_PACKAGES = ['(@[^/]+/)?react-native[^/]*', '@notifee', '@react-native[^/]*'].join('|');
 
 const ESBUILD_TRANSFORMER = '<rootDir>/__tests__/support/esbuildTransformer.js';
 
@@ -59,7 +57,7 @@ module.exports = {
       testEnvironment: '<rootDir>/__tests__/support/AppEnvironment.js',
       setupFiles: ['<rootDir>/__tests__/support/setupApp.ts'],
       resolver: 'react-native-reanimated/jest/resolver',
-      transform: { [`/node_modules/(${ES_MODULE_PACKAGES})/.*\\.m?js$`]: ESBUILD_TRANSFORMER },
+      transform: { [`/node_modules/(${ES_MODULE_PACKAGES})/.*\\.(m?js|tsx?)$`]: ESBUILD_TRANSFORMER },
     },
   ],
 };

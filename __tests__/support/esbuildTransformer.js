@@ -7,7 +7,8 @@ module.exports = {
   process(source, filePath) {
     return transformSync(source, {
       sourcefile: filePath,
-      loader: filePath.endsWith('.ts') ? 'ts' : 'js',
+      loader: 'default',
+      jsx: 'automatic',
       format: 'cjs',
       target: 'node20',
       // Jest's module registry handles `require` but not `import()`.

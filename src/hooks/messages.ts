@@ -16,15 +16,23 @@ import { usePagedQuery } from './usePagedQuery';
 export type UnsentMessage = OutboxItem<'message'>;
 export type SenderRole = 'self' | 'colleague' | 'patient';
 
-/** Newest first. */
-export function useMessages(conversationId: string) {
-  return usePagedQuery((rowLimit) => buildMessagesQuery(conversationId, rowLimit));
+export interface MessagesState extends PagedQueryState<Message> {
+  /** Oldest first. */
+  unsentMessages: UnsentMessage[];
 }
 
-/** Oldest first. */
-export function useUnsentMessages(conversationId: string): UnsentMessage[] {
+/**
+ * Returns the stored messages, newest first, and the unsent ones. One hook reads both because the outbox notifies its
+ * subscribers before the cache does: separate components would render a sent message in neither list.
+ */
+export function useMessages(conversationId: string): MessagesState {
+  const query = usePagedQuery((rowLimit) => buildMessagesQuery(conversationId, rowLimit));
   const items = useOutboxItems('message');
-  return useMemo(() => items.filter((item) => item.queueId === conversationId), [items, conversationId]);
+  const unsentMessages = useMemo(
+    () => items.filter((item) => item.queueId === conversationId),
+    [items, conversationId],
+  );
+  return { ...query, unsentMessages };
 }
 
 /** Returns a function that gives the role and display name of a message's sender. */

@@ -1,4 +1,4 @@
-import type { Conversation, Message } from '@sorrel/domain';
+import type { Conversation } from '@sorrel/domain';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
@@ -8,10 +8,9 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useBottomInset } from '../../components/useBottomInset';
 import { useConversation, useConversationTitles } from '../../hooks/chat';
-import { useMessages, useUnreadCountReset } from '../../hooks/messages';
+import { useMessages, useUnreadCountReset, type MessagesState } from '../../hooks/messages';
 import { useMessagePushSuppression } from '../../hooks/notifications';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
-import type { PagedQueryState } from '../../hooks/usePagedQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import type { TimelineRow } from './buildTimeline';
 import { Composer } from './Composer';
@@ -21,7 +20,7 @@ import { COMPOSER_PADDING, useStyles } from './styles';
 
 interface ConversationViewProps {
   conversation: Conversation;
-  messages: PagedQueryState<Message>;
+  messages: MessagesState;
 }
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {

@@ -1,4 +1,4 @@
-import type { Conversation, Message } from '@sorrel/domain';
+import type { Conversation } from '@sorrel/domain';
 import { useMemo, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, Platform, ScrollView, View } from 'react-native';
@@ -9,8 +9,7 @@ import { Icon } from '../../components/Icon';
 import { getUnsentStatus } from '../../components/chat/MessageStatus';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Touchable } from '../../components/Touchable';
-import { useSenderResolver, useUnsentMessages } from '../../hooks/messages';
-import type { PagedQueryState } from '../../hooks/usePagedQuery';
+import { useSenderResolver, type MessagesState } from '../../hooks/messages';
 import { useIsOnline } from '../../offline/connectivity';
 import { useTheme } from '../../theme';
 import { buildTimeline, type TimelineRow } from './buildTimeline';
@@ -24,7 +23,7 @@ const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: AUTOSCR
 interface MessageListProps {
   ref: Ref<FlatList<TimelineRow>>;
   conversation: Conversation;
-  messages: PagedQueryState<Message>;
+  messages: MessagesState;
   onScrollToNewest(): void;
 }
 
@@ -37,11 +36,10 @@ export function MessageList({ ref, conversation, messages, onScrollToNewest }: M
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const timeZone = usePractice().practice.timezone;
-  const unsentMessages = useUnsentMessages(conversation.id);
   const resolveSender = useSenderResolver();
   const isOnline = useIsOnline();
   const [isScrolled, setIsScrolled] = useState(false);
-  const { data: storedMessages, hasMore: hasOlderMessages } = messages;
+  const { data: storedMessages, hasMore: hasOlderMessages, unsentMessages } = messages;
   const rows = useMemo(
     () => buildTimeline({ storedMessages: storedMessages ?? [], hasOlderMessages, unsentMessages, timeZone }),
     [storedMessages, hasOlderMessages, unsentMessages, timeZone],

@@ -7,6 +7,7 @@ import {
   signOff,
   startRecording,
 } from '../support/consultations';
+import { delayCacheNotifications } from '../support/delayCacheNotifications';
 import { pressButton } from '../support/userActions';
 
 describe('clips', () => {
@@ -24,6 +25,20 @@ describe('clips', () => {
 
     expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
     await expectStored({ audioKeys: [expect.any(String)] });
+  });
+
+  test('a clip stays mounted while it moves from the outbox to the server', async () => {
+    const { app, device } = await openNewConsultation();
+    app.setOnline(false);
+    await startRecording(device, 30);
+    await pressButton('Stop');
+    const clipTitle = await screen.findByText('Audio clip · 0:30');
+    delayCacheNotifications();
+
+    app.setOnline(true);
+
+    await screen.findByText('Uploaded');
+    expect(screen.getByText('Audio clip · 0:30') === clipTitle).toBe(true);
   });
 
   test('keeps the clips that a call, the 10-minute limit and leaving the screen end', async () => {

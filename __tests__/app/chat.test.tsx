@@ -17,6 +17,7 @@ import {
   renderConversation,
   sendMessage,
 } from '../support/chatScreens';
+import { delayCacheNotifications } from '../support/delayCacheNotifications';
 import { renderApp } from '../support/renderApp';
 import { fillField, pressButton, selectTab } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
@@ -191,6 +192,7 @@ describe('conversation', () => {
     app.setOnline(false);
     await sendMessage('Hello');
     const bubble = await findOwnMessage('Hello', 'Waiting');
+    delayCacheNotifications();
 
     app.setOnline(true);
 

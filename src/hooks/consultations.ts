@@ -80,6 +80,8 @@ export function useOwnDrafts(patientId?: string): ConsultationSummary[] {
 /** Returns the latest copy that the document or a list has, so a listed consultation opens at once and offline. */
 export function useConsultation(consultationId: string, patientId: string): QueryState<Consultation | null> {
   const query = useRemoteQuery(buildConsultationQuery(consultationId, patientId));
+  // The outbox notifies before the cache does. Rendering with it keeps an uploaded clip in one of the two at all times.
+  useOutboxSelector((items) => items.filter((item) => item.kind === 'clip' && item.queueId === consultationId).length);
   const lists = [usePracticeDrafts(), usePatientDrafts(patientId), useSignedConsultations(patientId).data];
   const listedCopies = lists.map((rows) => rows?.find((row) => row.id === consultationId));
   return { ...query, data: selectLatestCopy(query.data, ...listedCopies) ?? query.data };

@@ -44,7 +44,8 @@ test('shows the practice’s time on the phone’s 24- or 12-hour clock', async 
   const { owner, createEvent } = await createAuditedPractice();
   await createEvent({ time: '2026-03-02T15:30' });
   const { device } = await openActivityLog({ user: owner });
-  await screen.findByText('15:30');
+  // The row's content remounts when the patient's name loads and the row becomes a button.
+  await screen.findByRole('button', { name: '15:30' });
 
   device.settings.set24HourClock(false);
   device.lifecycle.setState('active');

@@ -1,7 +1,9 @@
 import getPort from 'get-port';
 import which from 'which';
 import firebaseConfig from '../../firebase.dev.json';
+import manifest from '../../package.json';
 
+const MIN_NODE_VERSION = manifest.engines.node.replace('>=', '');
 const REQUIRED_PROGRAMS = {
   java: 'Java 21 (17 is enough for Firebase CLI 14)',
   firebase: 'the Firebase CLI (npm install --global firebase-tools)',
@@ -12,9 +14,11 @@ export function listEmulatorPorts(): number[] {
   return settings.filter((value) => typeof value === 'number');
 }
 
-/** Exits the process with a list of the required programs that are missing and the `ports` that are in use. */
+/** Exits the process with a list of the required programs that are missing or too old and the `ports` in use. */
 export async function checkPrerequisites(ports: number[] = []): Promise<void> {
   const errorMessages: string[] = [];
+  if (process.versions.node.localeCompare(MIN_NODE_VERSION, 'en', { numeric: true }) < 0)
+    errorMessages.push(`Node ${process.versions.node} is too old. Install Node ${MIN_NODE_VERSION} or later.`);
   for (const [command, description] of Object.entries(REQUIRED_PROGRAMS)) {
     if (!which.sync(command, { nothrow: true }))
       errorMessages.push(`"${command}" is not on PATH. Install ${description}.`);

@@ -11,7 +11,7 @@ import type { OutboxItem } from '../offline/outbox/OutboxItem';
 import { RetryScheduler } from '../offline/outbox/RetryScheduler';
 import { useOutboxItems } from './outbox';
 import { useMemberNames, useMembers } from './practices';
-import { usePagedQuery } from './usePagedQuery';
+import { usePagedQuery, type PagedQueryState } from './usePagedQuery';
 
 export type UnsentMessage = OutboxItem<'message'>;
 export type SenderRole = 'self' | 'colleague' | 'patient';

@@ -7,7 +7,7 @@ import { createSyncedPractice } from '../support/createSyncedPractice';
 import { createTestUser } from '../support/createTestPractice';
 import { extractCode, listMail } from '../support/mail';
 import { renderApp } from '../support/renderApp';
-import { backdateSignInCode } from '../support/signInCodes';
+import { backdateSignInCode, buildWrongCode } from '../support/signInCodes';
 import { testBackend } from '../support/testBackend';
 import { fillField, findField, pressButton } from '../support/userActions';
 
@@ -65,7 +65,7 @@ describe('emailed code', () => {
     const { owner } = await createSyncedPractice();
     await renderApp();
     const code = await requestCode(owner.email);
-    await fillField('Six-digit code', code === '000000' ? '000001' : '000000');
+    await fillField('Six-digit code', buildWrongCode(code));
     await screen.findByText(/^That code isn’t right/);
 
     await fillField('Six-digit code', `${code.slice(0, 3)} ${code.slice(3)}`);
@@ -77,7 +77,7 @@ describe('emailed code', () => {
     const { email, api } = await createTestUser();
     await renderApp();
     const code = await requestCode(email);
-    const wrongCode = code === '000000' ? '000001' : '000000';
+    const wrongCode = buildWrongCode(code);
     await Promise.allSettled(Array.from({ length: 5 }, () => api.verifyCode({ email, code: wrongCode })));
 
     await fillField('Six-digit code', code);

@@ -7,7 +7,7 @@ import { auth, createDocument } from '../support/admin';
 import { countOutcomes, getOutcome } from '../support/countOutcomes';
 import { createApi, createServerContext } from '../support/createApi';
 import { extractCode, listMail } from '../support/mail';
-import { backdateSignInCode } from '../support/signInCodes';
+import { backdateSignInCode, buildWrongCode } from '../support/signInCodes';
 import { testBackend } from '../support/testBackend';
 
 function createSignInClient() {
@@ -28,10 +28,6 @@ async function createAccount(fields = {}) {
   const client = createSignInClient();
   const { uid } = await auth.createUser({ email: client.email, ...fields });
   return { ...client, userId: uid };
-}
-
-function buildWrongCode(code) {
-  return code === '000000' ? '111111' : '000000';
 }
 
 function getTokenUserId({ token }) {

@@ -13,3 +13,7 @@ export async function backdateSignInCode(email, minuteCount) {
     requestTimes: requestTimes.map(backdateTimestamp),
   });
 }
+
+export function buildWrongCode(code) {
+  return code === '000000' ? '111111' : '000000';
+}

@@ -4,7 +4,7 @@ import type { Tour } from '../Tour';
 export const tour: Tour = {
   login: 'owner',
   async run(context) {
-    const { page, t, pressControl, fillField, waitForText, saveScreenshot } = context;
+    const { page, t, pressControl, fillField, searchPatients, waitForText, saveScreenshot } = context;
 
     async function pickDateTime(label: string, value: string) {
       await pressControl(`${label}, `);
@@ -43,7 +43,7 @@ export const tour: Tour = {
 
     await page.context().setOffline(false);
     await pressControl(`${t('common:patient')}, `);
-    await page.getByLabel(t('patients:search.label')).last().fill('Víctor');
+    await searchPatients('Víctor');
     await pressControl('Víctor Almeida');
     await waitForText(t('booking:patientArchived'));
     await saveScreenshot('booking-archived');
